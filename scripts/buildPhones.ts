@@ -1,0 +1,3 @@
+import { exportApp } from './exportApp';
+
+exportApp(['android', 'ios'], 'build/phones');
