@@ -1,0 +1,55 @@
+import { isWithin, type Range } from '../limits';
+
+/** A value read from a field, or the reason why there is none. */
+export type Typed<Value, Problem extends string> =
+  | { readonly value: Value; readonly problem?: undefined }
+  | { readonly value?: undefined; readonly problem: Problem };
+
+/** Longer than any number with its unit, so that a stray paste is refused unread. */
+const LONGEST_NUMBER = 40;
+
+/** Drops spaces and degree signs, and makes full-width and upper-case characters plain. */
+function tidy(text: string): string {
+  return text
+    .replace(/[º˚]/g, '')
+    .normalize('NFKC')
+    .replace(/[\s°\u200b-\u200f]/g, '')
+    .replace(/[。٫]/g, '.')
+    .replace(/[−–]/g, '-')
+    .toLowerCase();
+}
+
+export interface Quantity {
+  readonly amount: number;
+  /** The other reading of "1,000" or "1.000", where the mark may set off thousands. */
+  readonly asThousands: number | null;
+  /** Whatever follows the number, in lower case and without spaces or degree signs. */
+  readonly unit: string;
+}
+
+/** Reads a number written with a decimal comma or point, and the unit typed after it. */
+export function readQuantity(text: string): Typed<Quantity, 'blank' | 'notANumber'> {
+  if (text.trim() === '') return { problem: 'blank' };
+  const match =
+    text.length <= LONGEST_NUMBER && /^([+-]?(?:\d+[.,]?\d*|[.,]\d+))([a-z.]*)$/.exec(tidy(text));
+  if (!match) return { problem: 'notANumber' };
+  const [, digits = '', unit = ''] = match;
+  return {
+    value: {
+      amount: Number(digits.replace(',', '.')),
+      asThousands: /^[1-9]\d{0,2}[.,]\d{3}$/.test(digits)
+        ? Number(digits.replace(/[.,]/, ''))
+        : null,
+      unit: unit.replaceAll('.', ''),
+    },
+  };
+}
+
+export type WholeNumberProblem = 'blank' | 'notWhole' | 'outOfRange';
+
+export function readWholeNumber(text: string, range: Range): Typed<number, WholeNumberProblem> {
+  if (text.trim() === '') return { problem: 'blank' };
+  if (text.length > LONGEST_NUMBER || !/^\d+$/.test(tidy(text))) return { problem: 'notWhole' };
+  const value = Number(tidy(text));
+  return isWithin(value, range) ? { value } : { problem: 'outOfRange' };
+}

@@ -1,0 +1,31 @@
+import { admit, type Range } from '../limits';
+import type { VolumeUnit } from '../schema/settings';
+import { toMl } from '../units';
+import { readQuantity, type Typed } from './typed';
+
+export type VolumeProblem = 'blank' | 'notANumber' | 'outOfRange' | 'ambiguous';
+
+const ML_PER_TYPED_UNIT: readonly (readonly [RegExp, number])[] = [
+  [/^(ml|cc|millilit(re|er)s?)$/, 1],
+  [/^cl$/, 10],
+  [/^(l|lit(re|er)s?)$/, 1000],
+  [/^((us)?(fl)?oz|ounces?)$/, toMl(1, 'oz')],
+];
+
+/** Reads a volume into ml. "1,000" is taken in whichever sense falls within the range. */
+export function readVolume(
+  text: string,
+  unit: VolumeUnit,
+  rangeMl: Range,
+): Typed<number, VolumeProblem> {
+  const { value: quantity, problem } = readQuantity(text);
+  if (!quantity) return { problem };
+  const mlPerUnit = ML_PER_TYPED_UNIT.find(([name]) => name.test(quantity.unit || unit))?.[1];
+  if (!mlPerUnit) return { problem: 'notANumber' };
+
+  const [value, other] = [quantity.amount, quantity.asThousands].flatMap((amount) =>
+    amount === null ? [] : (admit(amount * mlPerUnit, rangeMl) ?? []),
+  );
+  if (value === undefined) return { problem: 'outOfRange' };
+  return other === undefined ? { value } : { problem: 'ambiguous' };
+}

@@ -1,0 +1,8 @@
+import * as common from './common';
+import * as library from './library';
+import * as recipe from './recipe';
+import * as scan from './scan';
+import * as setup from './setup';
+import * as timer from './timer';
+
+export const en = { ...common, ...library, ...recipe, ...scan, ...setup, ...timer };

@@ -1,0 +1,1 @@
+export const settings = { title: 'Settings', temperature: 'Temperature', volume: 'Volume' };
