@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomBytes } from 'expo-crypto';
+import { v4 } from 'uuid';
+
+import { brightness } from './brightness/brightness';
+import { systemClock } from './clock';
+import { createCuePlayer } from './cues/cuePlayer';
+import { readDeviceLocale } from './deviceLocale';
+import { keepAwake } from './keepAwake';
+import { appPresence } from './presence';
+import { createRepository } from './storage/repository';
+import type { Services } from './types';
+
+/** Not `randomUUID`, which a browser withholds from a page served over plain HTTP. */
+const newId = (): string => v4({ random: getRandomBytes(16) });
+
+export function createServices(): Services {
+  return {
+    brightness,
+    clock: systemClock,
+    cues: createCuePlayer(),
+    keepAwake,
+    locale: readDeviceLocale(),
+    newId,
+    presence: appPresence,
+    repository: createRepository(AsyncStorage, newId),
+  };
+}

@@ -1,0 +1,7 @@
+import agitate from '../../../assets/sounds/agitate.wav';
+import change from '../../../assets/sounds/change.wav';
+import drain from '../../../assets/sounds/drain.wav';
+import rest from '../../../assets/sounds/rest.wav';
+import type { CueKind } from '../../lib/timer/cues';
+
+export const sounds: Readonly<Record<CueKind, number>> = { agitate, rest, drain, change };

@@ -1,0 +1,14 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+export interface DeviceLocale {
+  /** Such as "de". */
+  readonly languageCode: string | null;
+  readonly uses24HourClock: boolean;
+}
+
+export function readDeviceLocale(): DeviceLocale {
+  return {
+    languageCode: getLocales()[0].languageCode,
+    uses24HourClock: getCalendars()[0].uses24hourClock ?? false,
+  };
+}

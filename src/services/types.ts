@@ -1,0 +1,19 @@
+import type { Brightness } from './brightness/types';
+import type { Clock } from './clock';
+import type { CuePlayer } from './cues/types';
+import type { DeviceLocale } from './deviceLocale';
+import type { KeepAwake } from './keepAwake';
+import type { Presence } from './presence';
+import type { Repository } from './storage/repository';
+
+/** Everything that the app asks of the device. */
+export interface Services {
+  readonly brightness: Brightness;
+  readonly clock: Clock;
+  readonly cues: CuePlayer;
+  readonly keepAwake: KeepAwake;
+  readonly locale: DeviceLocale;
+  readonly newId: () => string;
+  readonly presence: Presence;
+  readonly repository: Repository;
+}
