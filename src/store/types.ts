@@ -1,0 +1,34 @@
+import type { i18n } from 'i18next';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Services } from '../services/types';
+import type { CuesSlice } from './cues';
+import type { LaunchSlice } from './launch';
+import type { LibrarySlice } from './library';
+import type { ProblemsSlice } from './problems';
+import type { RecipesSlice } from './recipes';
+import type { RunSlice } from './run';
+import type { SafelightSlice } from './safelight';
+import type { SettingsSlice } from './settings';
+
+export type AppState = CuesSlice &
+  LaunchSlice &
+  LibrarySlice &
+  ProblemsSlice &
+  RecipesSlice &
+  RunSlice &
+  SafelightSlice &
+  SettingsSlice;
+
+export interface AppStore extends StoreApi<AppState> {
+  readonly i18n: i18n;
+}
+
+/** What each subject's part of the store is built from. */
+export interface SliceContext {
+  readonly set: AppStore['setState'];
+  readonly get: AppStore['getState'];
+  readonly subscribe: AppStore['subscribe'];
+  readonly services: Services;
+  readonly i18n: i18n;
+}
