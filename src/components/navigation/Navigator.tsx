@@ -1,0 +1,62 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createStaticNavigation, DarkTheme, type StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ComponentProps, type ReactElement } from 'react';
+
+import { DevelopScreen } from '../develop/DevelopScreen';
+import { RecipeScreen } from '../develop/RecipeScreen';
+import { moreScreens, moreTab } from '../more/routes';
+import { scanScreens, scanTabs } from '../scan/routes';
+import { SetupScreen } from '../setup/SetupScreen';
+import { useTheme } from '../theme/ThemeContext';
+import { navigatePending, navigationRef } from './navigationRef';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  tabBar: (props) => <TabBar {...props} />,
+  screens: { Develop: DevelopScreen, ...scanTabs, ...moreTab },
+});
+
+const Stack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screens: { Tabs, Recipe: RecipeScreen, Setup: SetupScreen, ...moreScreens, ...scanScreens },
+});
+
+type Routes = StaticParamList<typeof Stack>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation's way to type routes
+    interface RootParamList extends Routes {}
+  }
+}
+
+const Navigation = createStaticNavigation(Stack);
+
+export function Navigator(): ReactElement {
+  const { colours } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DarkTheme,
+      colors: {
+        primary: colours.accent,
+        background: colours.ground,
+        card: colours.surface,
+        text: colours.text,
+        border: colours.line,
+        notification: colours.accent,
+      },
+    }),
+    [colours],
+  );
+  return (
+    <Navigation
+      // The static container's type takes no typed routes.
+      ref={navigationRef as ComponentProps<typeof Navigation>['ref']}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={navigatePending}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { developerLine } from '../../lib/recipes/wording';
+import { emptyDraft, readSetup } from '../../lib/setup';
+import { Page } from '../app/Page';
+import { useApp, useFormat } from '../app/storeHooks';
+import { RecipeGone } from '../develop/RecipeGone';
+import { useRecipe } from '../develop/recipeHooks';
+import { Column, Section } from '../ui/layout';
+import { Scroll } from '../ui/Scroll';
+import { Text } from '../ui/Text';
+import { Toggle } from '../ui/Toggle';
+import { CueTest } from './CueTest';
+import { MixSection } from './MixSection';
+import { StartButton } from './StartButton';
+import { TemperatureSection } from './TemperatureSection';
+import { TimesSection } from './TimesSection';
+
+export function SetupScreen({ route }: StaticScreenProps<{ recipeId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  // Saving times to a built-in recipe carries on with its copy.
+  const [recipeId, setRecipeId] = useState(route.params.recipeId);
+  const recipe = useRecipe(recipeId);
+  const settings = useApp((state) => state.settings);
+  const changeSettings = useApp((state) => state.changeSettings);
+  const prepareSound = useApp((state) => state.prepareSound);
+  const [draft, setDraft] = useState(emptyDraft);
+  useEffect(prepareSound, [prepareSound]);
+  if (!recipe) return <RecipeGone />;
+
+  const section = { recipe, draft, setDraft, setup: readSetup(recipe, draft, settings) };
+  return (
+    <Page title={t('setup.title')} footer={<StartButton {...section} />}>
+      <Scroll padded>
+        <Column gap="md">
+          <Column style={{ gap: 0 }}>
+            <Text variant="heading">{recipe.film}</Text>
+            <Text tone="muted">{developerLine(recipe, format)}</Text>
+          </Column>
+          <TemperatureSection {...section} />
+        </Column>
+        <MixSection {...section} />
+        <TimesSection {...section} onSaved={({ id }) => setRecipeId(id)} />
+        <Section title={t('setup.during')}>
+          <Toggle
+            label={t('setup.wait')}
+            hint={t('setup.waitHint')}
+            value={settings.waitBetweenSteps}
+            onChange={(waitBetweenSteps) => void changeSettings({ waitBetweenSteps })}
+            testID="setup-wait"
+          />
+          <Toggle
+            label={t('setup.safelight')}
+            hint={t('setup.safelightHint')}
+            value={settings.safelight}
+            onChange={(safelight) => void changeSettings({ safelight })}
+            testID="setup-safelight"
+          />
+        </Section>
+        <CueTest />
+      </Scroll>
+    </Page>
+  );
+}

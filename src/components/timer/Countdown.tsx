@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CircularProgress } from 'react-native-circular-progress';
+
+import { formatCountdown } from '../../lib/format';
+import { countdown } from '../../lib/timer/describe';
+import { useRun } from '../app/storeHooks';
+import { digitsWidth } from '../theme/fonts';
+import { useTheme } from '../theme/ThemeContext';
+import { Text } from '../ui/Text';
+
+/** The digits, as large as fits in the box. */
+export function Digits(box: { width: number; height: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const left = useRun(countdown);
+  if (!left) return null;
+  const text = formatCountdown(left);
+  const ems = (text.length - 1) * digitsWidth.digit + digitsWidth.colon;
+  const fontSize = Math.floor(Math.min(box.width / ems, box.height));
+
+  return (
+    <Text
+      role="timer"
+      aria-label={t(left.overtime ? 'timer.timeOver' : 'timer.timeLeft', {
+        minutes: Math.floor(left.sec / 60),
+        seconds: left.sec % 60,
+      })}
+      variant="display"
+      tone={left.overtime ? 'accent' : 'text'}
+      allowFontScaling={false}
+      testID="timer-countdown"
+      style={{ fontSize, lineHeight: Math.ceil(fontSize * 1.1), includeFontPadding: false }}
+    >
+      {text}
+    </Text>
+  );
+}
+
+/** What is left of the step. It breaks into dashes while paused, which shows without colour. */
+export function Ring({ size, paused }: { size: number; paused: boolean }): ReactElement {
+  const { colours, safelight } = useTheme();
+  const share = useRun((run, now) => countdown(run, now).share) ?? 0;
+  return (
+    <CircularProgress
+      size={size}
+      width={safelight ? 3 : Math.round(size / 32)}
+      backgroundWidth={safelight ? 1 : undefined}
+      fill={share * 100}
+      rotation={0}
+      tintColor={paused ? colours.muted : colours.accent}
+      backgroundColor={colours.line}
+      dashedTint={{ width: paused ? 6 : 0, gap: paused ? 10 : 0 }}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Pause from 'lucide-react-native/icons/pause';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDuration } from '../../lib/format';
+import { prompt } from '../../lib/timer/describe';
+import { useRun } from '../app/storeHooks';
+import { space, target } from '../theme/metrics';
+import type { ColourName } from '../theme/palettes';
+import { useTheme } from '../theme/ThemeContext';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+const icons = {
+  agitate: ArrowDownUp,
+  drain: FlaskConical,
+  change: FlaskConical,
+  paused: Pause,
+  rest: null,
+  stand: null,
+};
+
+function Seconds({ tone }: { readonly tone: ColourName }): ReactElement | null {
+  const sec = useRun((run, now) => prompt(run, now).sec) ?? null;
+  return sec === null ? null : (
+    <Text variant="figure" tone={tone} testID="timer-agitation-time">
+      {formatDuration(sec)}
+    </Text>
+  );
+}
+
+/** What to do now. Agitating is a heavy frame, and so can be told by shape alone. */
+export function PromptBand({ narrow }: { readonly narrow: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { colours } = useTheme();
+  const kind = useRun((run, now) => prompt(run, now).kind) ?? 'stand';
+  const agitating = kind === 'agitate';
+  const pouring = kind === 'drain' || kind === 'change';
+  const quietTone = pouring ? 'accent' : kind === 'stand' ? 'muted' : 'text';
+  const tone = agitating ? 'onAccentFill' : quietTone;
+  const icon = narrow && agitating ? null : icons[kind];
+
+  return (
+    <View
+      accessible
+      testID={agitating ? 'timer-agitate' : undefined}
+      style={[
+        styles.band,
+        agitating && [
+          styles.agitating,
+          { backgroundColor: colours.accentFill, borderColor: colours.accent },
+        ],
+        pouring && [styles.pouring, { borderColor: colours.accent }],
+      ]}
+    >
+      {icon && <Icon icon={icon} tone={tone} size={26} />}
+      <Text
+        live
+        centred
+        variant={narrow ? (agitating ? 'heading' : 'strong') : agitating ? 'title' : 'heading'}
+        tone={tone}
+        numberOfLines={2}
+        style={styles.words}
+      >
+        {t(`timer.prompts.${kind}`)}
+      </Text>
+      <Seconds tone={tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    flex: 1,
+    height: target.timer,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: target.timer / 2,
+  },
+  agitating: { borderWidth: 5 },
+  pouring: { borderWidth: 2, borderStyle: 'dashed' },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,76 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { formatDuration } from '../../lib/format';
+import type { Run } from '../../lib/schema/run';
+import { secondsSince } from '../../lib/timer/describe';
+import { useApp, useFormat } from '../app/storeHooks';
+import { space } from '../theme/metrics';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Card, Column, Fact, Row } from '../ui/layout';
+import { Scroll } from '../ui/Scroll';
+import { Text } from '../ui/Text';
+import { UndoButton, useCanUndo } from './UndoButton';
+import { useLightUp } from './useLightUp';
+
+/** The screen after the last step, or after abandoning a run in safelight. */
+export function RunEnd({ run, endedAt }: { run: Run; endedAt: number }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const lightUp = useLightUp();
+  const closeRun = useApp((state) => state.closeRun);
+  const endedToday = useApp(({ now }) => isSameDay(now, endedAt));
+  const canUndo = useCanUndo();
+  const finished = run.position.state === 'finished';
+  const time = format.time(endedAt);
+
+  return (
+    <>
+      <Scroll style={styles.summary} contentContainerStyle={styles.content}>
+        <Column gap="xs" style={styles.centred} testID={finished ? 'timer-finished' : undefined}>
+          <Icon icon={finished ? CircleCheck : CircleStop} tone="accent" size={48} />
+          <Text live centred role="heading" variant="title">
+            {t(finished ? 'timer.finished' : 'timer.abandoned')}
+          </Text>
+          <Text centred tone="muted">
+            {[run.film, run.developerName].filter(Boolean).join(' · ')}
+          </Text>
+          <Card style={styles.facts}>
+            <Fact
+              name={t('timer.endedAt')}
+              value={endedToday ? time : `${format.date(endedAt)}, ${time}`}
+            />
+            <Fact
+              name={t('timer.took')}
+              value={formatDuration(secondsSince(run.startedAt, endedAt))}
+            />
+            <Fact name={t('timer.temperature')} value={format.temperature(run.actualTempC)} />
+          </Card>
+        </Column>
+      </Scroll>
+      <Row>
+        <Button
+          large
+          label={t('common.done')}
+          onPress={() => lightUp(closeRun)}
+          testID="timer-done"
+          style={styles.grow}
+        />
+        {canUndo && <UndoButton style={styles.grow} />}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, minHeight: 96 },
+  content: { flexGrow: 1, justifyContent: 'center' },
+  centred: { alignItems: 'center' },
+  facts: { alignSelf: 'stretch', marginTop: space.md },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Run } from '../../lib/schema/run';
+import { ErrorMessage } from '../app/ErrorMessage';
+import { useApp } from '../app/storeHooks';
+import { space } from '../theme/metrics';
+import { Button } from '../ui/Button';
+import { Frame } from '../ui/Frame';
+import { Column } from '../ui/layout';
+import { TextGrowth } from '../ui/Text';
+import { ControlsLocked } from '../ui/Touchable';
+import { Controls } from './Controls';
+import { Dial } from './Dial';
+import { Messages } from './Messages';
+import { Progress } from './Progress';
+import { RunEnd } from './RunEnd';
+import { TopBar } from './TopBar';
+import { useLightUp } from './useLightUp';
+import { useSafelightNote } from './useSafelightNote';
+
+function RunView({ run }: { readonly run: Run }): ReactElement {
+  const { position } = run;
+  return (
+    <ControlsLocked value={run.touchLocked}>
+      <TopBar run={run} />
+      <Column grow gap="xs" style={styles.body}>
+        <Messages run={run} />
+        {position.state === 'finished' || position.state === 'abandoned' ? (
+          <RunEnd run={run} endedAt={position.endedAt} />
+        ) : (
+          <>
+            <Progress run={run} />
+            <Dial run={run} />
+            <Controls run={run} />
+          </>
+        )}
+      </Column>
+    </ControlsLocked>
+  );
+}
+
+/** Safelight with no run, because the stored one could not be read. */
+function Stranded(): ReactElement {
+  const { t } = useTranslation();
+  const lightUp = useLightUp();
+  const leave = useApp((state) => state.leaveStrandedSafelight);
+  return (
+    <View style={[styles.body, styles.stranded]}>
+      <ErrorMessage />
+      <Button
+        large
+        label={t('safelight.off')}
+        onPress={() => lightUp(leave)}
+        testID="timer-safelight"
+      />
+    </View>
+  );
+}
+
+export function TimerScreen(): ReactElement {
+  const run = useApp((state) => state.run);
+  useSafelightNote();
+  return (
+    <TextGrowth value={1.2}>
+      <Frame>{run ? <RunView run={run} /> : <Stranded />}</Frame>
+    </TextGrowth>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: space.md, paddingBottom: space.md },
+  stranded: { flex: 1, justifyContent: 'center', gap: space.lg },
+});

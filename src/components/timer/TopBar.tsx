@@ -1,0 +1,102 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import LampCeiling from 'lucide-react-native/icons/lamp-ceiling';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Run } from '../../lib/schema/run';
+import { isActive } from '../../lib/timer/position';
+import { useApp, useAppStore } from '../app/storeHooks';
+import { Button } from '../ui/Button';
+import { useConfirm } from '../ui/DialogHost';
+import { Row } from '../ui/layout';
+import { ControlsLocked } from '../ui/Touchable';
+import { useBackButton } from '../ui/useBackButton';
+import { useLightUp } from './useLightUp';
+
+const tile = { large: true, kind: 'bare', layout: 'tile' } as const;
+
+function LockButton({ locked }: { readonly locked: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const command = useApp((state) => state.command);
+  return (
+    <ControlsLocked value={false}>
+      <Button
+        {...tile}
+        icon={locked ? Lock : LockOpen}
+        label={t(locked ? 'safelight.unlock' : 'safelight.lock')}
+        spokenLabel={t(locked ? 'safelight.unlockLabel' : 'safelight.lockLabel')}
+        onPress={() => void command('lock')}
+        onHold={() => void command(locked ? 'unlock' : 'lock')}
+        testID="timer-lock"
+      />
+    </ControlsLocked>
+  );
+}
+
+export function TopBar({ run }: { readonly run: Run }): ReactElement {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const confirm = useConfirm();
+  const lightUp = useLightUp();
+  const { command, closeRun, setTimerOpen } = store.getState();
+  const active = isActive(run);
+
+  const leave = (): void =>
+    lightUp(() => {
+      if (!active) return closeRun();
+      setTimerOpen(false);
+      return command('safelightOff');
+    });
+  useBackButton(() => {
+    if (!run.touchLocked) leave();
+  });
+
+  async function abandon(): Promise<void> {
+    const confirmed = await confirm({
+      title: t('timer.abandonTitle'),
+      body: t('timer.abandonBody'),
+      confirm: t('timer.abandon'),
+      cancel: t('timer.keepGoing'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    void command('abandon');
+    // In safelight the end screen stays, since leaving it lights the room.
+    if (!run.safelight && store.getState().run?.position.state === 'abandoned') void closeRun();
+  }
+
+  return (
+    <Row gap="xs">
+      <Button
+        {...tile}
+        layout="icon"
+        icon={ChevronLeft}
+        label={t(active ? 'timer.leave' : 'common.back')}
+        onPress={leave}
+        testID="nav-back"
+      />
+      <View style={{ flex: 1 }} />
+      {run.safelight && <LockButton locked={run.touchLocked} />}
+      <Button
+        {...tile}
+        icon={LampCeiling}
+        label={t(run.safelight ? 'safelight.off' : 'safelight.name')}
+        onPress={() => lightUp(() => command(run.safelight ? 'safelightOff' : 'safelightOn'))}
+        testID="timer-safelight"
+      />
+      {active && (
+        <Button
+          {...tile}
+          icon={CircleStop}
+          label={t('timer.abandon')}
+          onPress={() => void abandon()}
+          testID="timer-abandon"
+        />
+      )}
+    </Row>
+  );
+}
