@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import scannerPlugins from './config/scanner.json';
+
 const BLACK = '#000000';
 
 const config: ExpoConfig = {
@@ -27,6 +29,7 @@ const config: ExpoConfig = {
     ],
     ['expo-status-bar', { hidden: true, style: 'light' }],
     ['expo-navigation-bar', { hidden: true, enforceContrast: false }],
+    ...(scannerPlugins as NonNullable<ExpoConfig['plugins']>),
   ],
 };
 

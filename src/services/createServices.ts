@@ -2,12 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytes } from 'expo-crypto';
 import { v4 } from 'uuid';
 
+import { createAlertServices } from './alerts/createAlertServices';
 import { brightness } from './brightness/brightness';
 import { systemClock } from './clock';
 import { createCuePlayer } from './cues/cuePlayer';
 import { readDeviceLocale } from './deviceLocale';
+import { createFileServices } from './files/createFileServices';
 import { keepAwake } from './keepAwake';
 import { appPresence } from './presence';
+import { createScanServices } from './scan/createScanServices';
 import { createRepository } from './storage/repository';
 import type { Services } from './types';
 
@@ -15,7 +18,11 @@ import type { Services } from './types';
 const newId = (): string => v4({ random: getRandomBytes(16) });
 
 export function createServices(): Services {
+  const fileServices = createFileServices();
   return {
+    ...createAlertServices(),
+    ...fileServices,
+    ...createScanServices(fileServices),
     brightness,
     clock: systemClock,
     cues: createCuePlayer(),

@@ -1,13 +1,16 @@
+import type { AlertServices } from './alerts/types';
 import type { Brightness } from './brightness/types';
 import type { Clock } from './clock';
 import type { CuePlayer } from './cues/types';
 import type { DeviceLocale } from './deviceLocale';
+import type { FileServices } from './files/types';
 import type { KeepAwake } from './keepAwake';
 import type { Presence } from './presence';
+import type { ScanServices } from './scan/types';
 import type { Repository } from './storage/repository';
 
 /** Everything that the app asks of the device. */
-export interface Services {
+export interface Services extends AlertServices, FileServices, ScanServices {
   readonly brightness: Brightness;
   readonly clock: Clock;
   readonly cues: CuePlayer;

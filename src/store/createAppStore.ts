@@ -2,13 +2,17 @@ import { createStore } from 'zustand/vanilla';
 
 import { createI18n } from '../lib/i18n';
 import type { Services } from '../services/types';
+import { createAlertsSlice } from './alerts';
+import { createBackupSlice } from './backup';
 import { createCuesSlice } from './cues';
 import { createLaunchSlice } from './launch';
 import { createLibrarySlice } from './library';
 import { createProblemsSlice } from './problems';
 import { createRecipesSlice } from './recipes';
+import { createRecordsSlice } from './records';
 import { createRunSlice } from './run';
 import { createSafelightSlice } from './safelight';
+import { createScanSlice } from './scan';
 import { createSettingsSlice } from './settings';
 import type { AppState, AppStore, SliceContext } from './types';
 
@@ -18,13 +22,17 @@ export function createAppStore(services: Services): AppStore {
   const store = createStore<AppState>()((set, get, { subscribe }) => {
     const context: SliceContext = { set, get, subscribe, services, i18n };
     return {
+      ...createAlertsSlice(context),
+      ...createBackupSlice(context),
       ...createCuesSlice(context),
       ...createLaunchSlice(context),
       ...createLibrarySlice(context),
       ...createProblemsSlice(context),
       ...createRecipesSlice(context),
+      ...createRecordsSlice(context),
       ...createRunSlice(context),
       ...createSafelightSlice(context),
+      ...createScanSlice(context),
       ...createSettingsSlice(context),
     };
   });

@@ -2,22 +2,30 @@ import type { i18n } from 'i18next';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../services/types';
+import type { AlertsSlice } from './alerts';
+import type { BackupSlice } from './backup';
 import type { CuesSlice } from './cues';
 import type { LaunchSlice } from './launch';
 import type { LibrarySlice } from './library';
 import type { ProblemsSlice } from './problems';
 import type { RecipesSlice } from './recipes';
+import type { RecordsSlice } from './records';
 import type { RunSlice } from './run';
 import type { SafelightSlice } from './safelight';
+import type { ScanSlice } from './scan';
 import type { SettingsSlice } from './settings';
 
-export type AppState = CuesSlice &
+export type AppState = AlertsSlice &
+  BackupSlice &
+  CuesSlice &
   LaunchSlice &
   LibrarySlice &
   ProblemsSlice &
   RecipesSlice &
+  RecordsSlice &
   RunSlice &
   SafelightSlice &
+  ScanSlice &
   SettingsSlice;
 
 export interface AppStore extends StoreApi<AppState> {

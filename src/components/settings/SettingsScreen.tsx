@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Page } from '../app/Page';
 import { useApp } from '../app/storeHooks';
+import { BackupSection } from '../backup/BackupSection';
 import { Choice } from '../ui/Choice';
 import { Scroll } from '../ui/Scroll';
 
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
           value={settings.volumeUnit}
           onChange={(volumeUnit) => void change({ volumeUnit })}
         />
+        <BackupSection />
       </Scroll>
     </Page>
   );

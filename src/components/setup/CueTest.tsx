@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { cueKinds } from '../../lib/timer/cues';
+import { AlertsReadiness } from '../alerts/AlertsReadiness';
 import { useApp } from '../app/storeHooks';
 import { Button } from '../ui/Button';
 import { Row, Section } from '../ui/layout';
@@ -32,6 +33,7 @@ export function CueTest(): ReactElement {
         ))}
       </Row>
       {soundOff && <Notice kind="warning">{t('timer.soundOff')}</Notice>}
+      <AlertsReadiness />
     </Section>
   );
 }

@@ -12,6 +12,7 @@ import { Column, Section } from '../ui/layout';
 import { Scroll } from '../ui/Scroll';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
+import { BatchSection } from './BatchSection';
 import { CueTest } from './CueTest';
 import { MixSection } from './MixSection';
 import { StartButton } from './StartButton';
@@ -43,6 +44,7 @@ export function SetupScreen({ route }: StaticScreenProps<{ recipeId: string }>):
           <TemperatureSection {...section} />
         </Column>
         <MixSection {...section} />
+        <BatchSection {...section} />
         <TimesSection {...section} onSaved={({ id }) => setRecipeId(id)} />
         <Section title={t('setup.during')}>
           <Toggle

@@ -6,12 +6,13 @@ import { StyleSheet } from 'react-native';
 
 import type { Run } from '../../lib/schema/run';
 import { isActive } from '../../lib/timer/position';
+import { AlertsBanner } from '../alerts/AlertsBanner';
 import { ErrorMessage } from '../app/ErrorMessage';
 import { useApp } from '../app/storeHooks';
 import { space } from '../theme/metrics';
 import { Scroll } from '../ui/Scroll';
+import { StatusLine } from '../ui/StatusLine';
 import { MissedNotice } from './MissedNotice';
-import { StatusLine } from './StatusLine';
 
 /** Everything the timer has to say. It gives way before the countdown or a control would. */
 export function Messages({ run }: { readonly run: Run }): ReactElement {
@@ -29,6 +30,7 @@ export function Messages({ run }: { readonly run: Run }): ReactElement {
         </StatusLine>
       )}
       {dimmingFailed && <StatusLine icon={Sun}>{t('safelight.notDimmed')}</StatusLine>}
+      {isActive(run) && <AlertsBanner />}
     </Scroll>
   );
 }

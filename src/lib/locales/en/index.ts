@@ -1,3 +1,5 @@
+import * as alerts from './alerts';
+import * as backup from './backup';
 import * as common from './common';
 import * as library from './library';
 import * as recipe from './recipe';
@@ -5,4 +7,13 @@ import * as scan from './scan';
 import * as setup from './setup';
 import * as timer from './timer';
 
-export const en = { ...common, ...library, ...recipe, ...scan, ...setup, ...timer };
+export const en = {
+  ...alerts,
+  ...backup,
+  ...common,
+  ...library,
+  ...recipe,
+  ...scan,
+  ...setup,
+  ...timer,
+};

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space } from '../theme/metrics';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props {
   readonly icon: LucideIcon;

@@ -1,0 +1,5 @@
+import type { AlertServices } from './types';
+
+export function createAlertServices(): AlertServices {
+  return {};
+}

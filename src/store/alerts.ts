@@ -1,0 +1,7 @@
+import type { SliceContext } from './types';
+
+export type AlertsSlice = object;
+
+export function createAlertsSlice(_context: SliceContext): AlertsSlice {
+  return {};
+}
