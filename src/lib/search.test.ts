@@ -1,0 +1,17 @@
+import { search, searchKey } from './search';
+
+const names = ['Kodak Tri-X 400 D-76', 'Fomapan 100', 'Żółty wywoływacz', 'ネオパン 100'];
+const items = names.map((name) => ({ name, key: searchKey(name) }));
+
+test.each([
+  ['trix', [names[0]]],
+  [' TRI X ', [names[0]]],
+  ['d76 kodak', [names[0]]],
+  ['zolty wywolywacz', [names[2]]],
+  ['ﾈｵﾊﾟﾝ', [names[3]]],
+  ['１００', [names[1], names[3]]],
+  ['portra', []],
+  ['', names],
+])('%j finds %j', (query, found) => {
+  expect(search(items, query).map(({ name }) => name)).toEqual(found);
+});

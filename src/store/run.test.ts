@@ -1,0 +1,193 @@
+import fc from 'fast-check';
+
+import { agitatedSeconds, plans, scripts, waits } from '../../test/arbitraries';
+import { agitate, launchApp, plan, settled, step } from '../../test/fixtures';
+import { formatCountdown } from '../lib/format';
+import type { RunPlan } from '../lib/timer/commands';
+import { countdown } from '../lib/timer/describe';
+import { isActive } from '../lib/timer/position';
+
+type App = Awaited<ReturnType<typeof launchApp>>;
+
+async function running(runPlan = plan()) {
+  const app = await launchApp();
+  await app.state().beginRun(runPlan);
+  return app;
+}
+
+const shown = ({ state }: App) => formatCountdown(countdown(state().run!, state().now));
+const heard = ({ device }: App) => device.sounded.map(({ kind }) => kind);
+
+async function pass(app: App, ms: number) {
+  app.clock.run(ms);
+  await settled();
+}
+
+/** Every cue of a run left to itself, worked out second by second. */
+function expectedCues({ stepsSnapshot }: RunPlan) {
+  let start = 0;
+  return stepsSnapshot.flatMap(({ agitation, durationSec }, index) => {
+    const agitated = agitatedSeconds(agitation, durationSec);
+    const cues = agitated.flatMap((now, sec) => {
+      if (durationSec > 30 && sec === durationSec - 10) return [[start + sec, 'drain']];
+      if (sec === 0) return now && index === 0 ? [[0, 'agitate']] : [];
+      return now === agitated[sec - 1] ? [] : [[start + sec, now ? 'agitate' : 'rest']];
+    });
+    start += durationSec;
+    return [...cues, [start, 'change']];
+  });
+}
+
+test('each cue fires once, at its time, through any pauses', async () => {
+  const pauses = fc.array(fc.tuple(fc.integer({ min: 1, max: 60_000 }), waits), { maxLength: 5 });
+  await fc.assert(
+    fc.asyncProperty(plans, pauses, async (anyPlan, script) => {
+      const runPlan = { ...anyPlan, waitBetweenSteps: false };
+      const app = await running(runPlan);
+      const { sounded, vibrated } = app.device;
+      const cues: unknown[] = [];
+      let origin = app.clock.now();
+      const collect = () =>
+        cues.push(...sounded.splice(0).map(({ kind, at }) => [(at - origin) / 1000, kind]));
+
+      for (const [runMs, pauseMs] of script) {
+        app.clock.run(runMs);
+        await app.state().command('pause');
+        collect();
+        app.clock.run(pauseMs);
+        origin += pauseMs;
+        await app.state().command('resume');
+      }
+      await pass(app, 800_000);
+      collect();
+      expect(cues).toEqual(expectedCues(runPlan));
+      expect(vibrated).toHaveLength(cues.length);
+    }),
+    { numRuns: 200 },
+  );
+});
+
+test('a killed and restored run equals one left running', async () => {
+  const kills = fc.array(fc.option(fc.double({ min: 0, max: 1, noNaN: true })), { minLength: 10 });
+  await fc.assert(
+    fc.asyncProperty(plans, scripts, kills, async (runPlan, script, killPoints) => {
+      const left = await running(runPlan);
+      let killed = await running(runPlan);
+      const facts = (app: App) => ({ ...app.state().run, id: null, missed: null });
+
+      for (const [index, [ms, command]] of script.entries()) {
+        await pass(left, ms);
+        const point = killPoints[index] ?? null;
+        const aliveMs = Math.round(ms * (point ?? 1));
+        // Not awaited: the kill may come before a step's end has been saved.
+        killed.clock.run(aliveMs);
+        if (point !== null) killed = await killed.relaunch(ms - aliveMs);
+        expect(facts(killed)).toEqual(facts(left));
+        if (isActive(left.state().run)) expect(shown(killed)).toBe(shown(left));
+        await Promise.all([left, killed].map((app) => app.state().command(command)));
+      }
+      expect(facts(killed)).toEqual(facts(left));
+    }),
+    { numRuns: 200 },
+  );
+});
+
+test('ticking writes nothing, and the end of a step writes once', async () => {
+  const app = await running();
+  const { writes } = app.device.storage;
+  writes.length = 0;
+  await pass(app, 479_000);
+  expect(writes).toEqual([]);
+  await pass(app, 1000);
+  expect(writes).toHaveLength(1);
+});
+
+test('a relaunch opens the timer, replays no cue and keeps the undo', async () => {
+  const app = await running();
+  await pass(app, 100_000);
+  await app.state().command('restart');
+  const again = await app.relaunch(9000);
+  expect(again.state().timerOpen).toBe(true);
+  expect(again.device.awake).toBe(true);
+  expect(heard(again)).toEqual([]);
+  await again.state().command('undo');
+  expect(shown(again)).toBe('6:20');
+});
+
+test('coming back from the background replays no cue, and tells what ended', async () => {
+  const app = await running();
+  app.device.setInFront(false);
+  app.clock.freeze(481_000);
+  app.device.setInFront(true);
+  await pass(app, 0);
+  expect(heard(app)).toEqual(['agitate']);
+  expect(shown(app)).toBe('0:29');
+  expect(app.state().run?.missed).toMatchObject({ stepIndex: 0, lastIndex: 0 });
+});
+
+test('a busy moment delays a cue but does not lose it', async () => {
+  const app = await running();
+  await pass(app, 59_000);
+  app.clock.freeze(3000);
+  await pass(app, 0);
+  expect(heard(app)).toEqual(['agitate', 'rest', 'agitate']);
+});
+
+test('setting the clock back adds no time to the step', async () => {
+  const app = await running();
+  await pass(app, 300_000);
+  app.clock.adjust(-3_600_000);
+  await pass(app, 61_000);
+  expect(shown(app)).toBe('2:00');
+  expect(shown(await app.relaunch(60_000))).toBe('1:00');
+});
+
+test('+30 s that makes room for an agitation calls for it', async () => {
+  const app = await running(plan({ stepsSnapshot: [step('Only', 65, agitate(0, 60, 10))] }));
+  await pass(app, 62_000);
+  await app.state().command('extend');
+  await app.state().command('extend');
+  expect(heard(app)).toEqual(['drain', 'agitate']);
+});
+
+test('a step reached while paused calls for its agitation on Resume', async () => {
+  const app = await running();
+  await pass(app, 5000);
+  await app.state().command('pause');
+  await app.state().command('skip');
+  expect(heard(app)).toEqual(['agitate']);
+  await app.state().command('resume');
+  expect(heard(app)).toEqual(['agitate', 'agitate']);
+});
+
+test('when sound fails, vibration goes on and the failure is shown', async () => {
+  const app = await running();
+  app.device.soundFails = true;
+  await pass(app, 60_000);
+  expect(app.device.vibrated).toEqual(['agitate', 'rest', 'agitate']);
+  expect(app.state().soundOff).toBe(true);
+});
+
+test('a failed save is shown, stops nothing, and is made good on leaving the app', async () => {
+  const app = await running();
+  app.device.storage.writesLeft = 0;
+  await app.state().command('extend');
+  await pass(app, 10_000);
+  expect(app.state().problem?.key).toBe('errors.runSaveFailed');
+  expect(shown(app)).toBe('8:20');
+
+  app.device.storage.writesLeft = Infinity;
+  app.device.setInFront(false);
+  await settled();
+  expect(shown(await app.relaunch(20_000))).toBe('8:00');
+});
+
+test('the screen stays awake through a pause, until the run ends', async () => {
+  const app = await running();
+  await app.state().command('pause');
+  await settled();
+  expect(app.device.awake).toBe(true);
+  await app.state().command('resume');
+  await pass(app, 750_000);
+  expect(app.device.awake).toBe(false);
+});
