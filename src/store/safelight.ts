@@ -6,10 +6,10 @@ import type { AppState, SliceContext } from './types';
 type Dimmed = Singles['dimmed'];
 
 export interface SafelightSlice {
-  /** Safelight was on, and the run that it belonged to could not be read. The room is still dark. */
+  /** Safelight was on, but its run could not be saved or read. The room may still be dark. */
   readonly strandedInSafelight: boolean;
   readonly dimmingFailed: boolean;
-  restoreSafelight(dimmed: Loaded<Dimmed | null> | null, runUnreadable: boolean): void;
+  restoreSafelight(dimmed: Loaded<Dimmed | null> | null, runUnreadable?: boolean): void;
   leaveStrandedSafelight(): void;
 }
 
@@ -57,10 +57,10 @@ export function createSafelightSlice(context: SliceContext): SafelightSlice {
   return {
     strandedInSafelight: false,
     dimmingFailed: false,
-    restoreSafelight(stored, runUnreadable) {
+    restoreSafelight(stored) {
       dimmed = stored?.value ?? null;
       const wasOn = stored !== null && (dimmed !== null || stored.unreadable > 0);
-      set({ strandedInSafelight: wasOn && runUnreadable });
+      set({ strandedInSafelight: wasOn && get().run === null });
       subscribe((state, before) => {
         if (isSafelightOn(state) !== isSafelightOn(before)) sync();
       });

@@ -1,15 +1,56 @@
-import { NavigationBar } from 'expo-navigation-bar';
-import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { requireNativeModule } from 'expo';
+import { setStatusBarHidden, StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { AppState, Platform, StyleSheet } from 'react-native';
+import { ScreenStack, ScreenStackItem } from 'react-native-screens';
 
 import { useTheme } from '../theme/ThemeContext';
 
+interface NavigationBarModule {
+  setHidden(hidden: boolean): Promise<void>;
+}
+
+/**
+ * Android can bring its bars back while the app is away, and a re-created window starts with them
+ * hidden. expo-navigation-bar's own API drops a call that repeats the last one, hence its module.
+ */
+function useAndroidBars(hidden: boolean): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const apply = (): void => {
+      setStatusBarHidden(hidden);
+      requireNativeModule<NavigationBarModule>('ExpoNavigationBar')
+        .setHidden(hidden)
+        // It rejects while there is no window, and the next return tries again.
+        .catch(() => undefined);
+    };
+    apply();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') apply();
+    });
+    return () => subscription.remove();
+  }, [hidden]);
+}
+
+/** iOS asks the newest native screen whether to hide the home indicator, so this is an empty one. */
+function HiddenHomeIndicator(): ReactElement {
+  return (
+    <ScreenStack aria-hidden pointerEvents="none" style={styles.speck}>
+      <ScreenStackItem screenId="safelight" homeIndicatorHidden headerConfig={{ hidden: true }} />
+    </ScreenStack>
+  );
+}
+
+/** The system draws its bars in white, so safelight hides them. */
 export function SystemBars(): ReactElement {
   const { safelight } = useTheme();
+  useAndroidBars(safelight);
   return (
     <>
       <StatusBar style="light" hidden={safelight} />
-      <NavigationBar hidden={safelight} />
+      {safelight && Platform.OS === 'ios' && <HiddenHomeIndicator />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ speck: { position: 'absolute', width: 1, height: 1 } });
