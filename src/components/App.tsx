@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { isSafelightOn } from '../store/safelight';
@@ -23,6 +23,7 @@ function Themed(): ReactElement {
   const theme = useApp((state) => !state.ready || isSafelightOn(state))
     ? safelightTheme
     : standardTheme;
+  const lang = useApp((state) => state.settings.language);
   useEffect(() => {
     if (ready) hideSplash();
   }, [ready]);
@@ -30,7 +31,11 @@ function Themed(): ReactElement {
   return (
     <ThemeContext value={theme}>
       <SystemBars />
-      <View role="main" style={{ flex: 1, backgroundColor: theme.colours.ground }}>
+      <View
+        role="main"
+        {...(Platform.OS === 'web' && { lang })}
+        style={{ flex: 1, backgroundColor: theme.colours.ground }}
+      >
         {ready && (
           <CrashBoundary>
             <DialogHost>

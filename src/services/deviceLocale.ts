@@ -9,6 +9,9 @@ export interface DeviceLocale {
 export function readDeviceLocale(): DeviceLocale {
   return {
     languageCode: getLocales()[0].languageCode,
-    uses24HourClock: getCalendars()[0].uses24hourClock ?? false,
+    // A browser has no such setting, only its locale's custom.
+    uses24HourClock:
+      getCalendars()[0].uses24hourClock ??
+      !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
   };
 }

@@ -8,13 +8,20 @@ export interface CuesSlice {
   playCue(kind: CueKind): void;
 }
 
-export function createCuesSlice({ set, services: { cues } }: SliceContext): CuesSlice {
+export function createCuesSlice({ set, subscribe, services }: SliceContext): CuesSlice {
+  const { cues } = services;
+
   function watch(attempt: Promise<void>): void {
     attempt.then(
       () => set({ soundOff: false }),
       () => set({ soundOff: true }),
     );
   }
+
+  // In a browser, the tap that changed the run has also allowed sound.
+  subscribe(({ run, soundOff }, before) => {
+    if (soundOff && run !== before.run) watch(cues.prepare());
+  });
 
   return {
     soundOff: false,

@@ -9,6 +9,8 @@ import { digitsWidth } from '../theme/fonts';
 import { useTheme } from '../theme/ThemeContext';
 import { Text } from '../ui/Text';
 
+export const DIGITS_LINE_HEIGHT = 1.1;
+
 /** The digits, as large as fits in the box. */
 export function Digits(box: { width: number; height: number }): ReactElement | null {
   const { t } = useTranslation();
@@ -29,7 +31,11 @@ export function Digits(box: { width: number; height: number }): ReactElement | n
       tone={left.overtime ? 'accent' : 'text'}
       allowFontScaling={false}
       testID="timer-countdown"
-      style={{ fontSize, lineHeight: Math.ceil(fontSize * 1.1), includeFontPadding: false }}
+      style={{
+        fontSize,
+        lineHeight: Math.ceil(fontSize * DIGITS_LINE_HEIGHT),
+        includeFontPadding: false,
+      }}
     >
       {text}
     </Text>

@@ -2,7 +2,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Run } from '../../lib/schema/run';
 import { isActive } from '../../lib/timer/position';
@@ -14,23 +14,40 @@ import { Scroll } from '../ui/Scroll';
 import { StatusLine } from '../ui/StatusLine';
 import { MissedNotice } from './MissedNotice';
 
-/** Everything the timer has to say. It gives way before the countdown or a control would. */
-export function Messages({ run }: { readonly run: Run }): ReactElement {
+const SHORT_SCREEN = 700;
+
+function DeviceStatus({ active }: { readonly active: boolean }): ReactElement {
   const { t } = useTranslation();
-  const soundOff = useApp((state) => state.soundOff) && isActive(run);
+  const soundOff = useApp((state) => state.soundOff);
   const dimmingFailed = useApp((state) => state.dimmingFailed);
   const prepareSound = useApp((state) => state.prepareSound);
+  return (
+    <>
+      {active && soundOff && (
+        <StatusLine icon={VolumeX} onPress={prepareSound}>
+          {t('timer.soundOffTap')}
+        </StatusLine>
+      )}
+      {dimmingFailed && <StatusLine icon={Sun}>{t('safelight.notDimmed')}</StatusLine>}
+      {active && <AlertsBanner />}
+    </>
+  );
+}
+
+/** Whether a notice or an error has taken all the room that a small phone can spare. */
+export function useCrowded(): boolean {
+  const urgent = useApp(({ run, problem }) => problem !== null || !!run?.missed);
+  return useWindowDimensions().height < SHORT_SCREEN && urgent;
+}
+
+/** Everything the timer has to say. It gives way before the countdown or a control would. */
+export function Messages({ run }: { readonly run: Run }): ReactElement {
+  const crowded = useCrowded();
   return (
     <Scroll style={styles.messages} contentContainerStyle={styles.list}>
       <ErrorMessage />
       {run.missed && <MissedNotice run={run} missed={run.missed} />}
-      {soundOff && (
-        <StatusLine icon={VolumeX} onPress={prepareSound}>
-          {`${t('timer.soundOff')} ${t('timer.soundOn')}`}
-        </StatusLine>
-      )}
-      {dimmingFailed && <StatusLine icon={Sun}>{t('safelight.notDimmed')}</StatusLine>}
-      {isActive(run) && <AlertsBanner />}
+      {!crowded && <DeviceStatus active={isActive(run)} />}
     </Scroll>
   );
 }

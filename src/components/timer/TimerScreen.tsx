@@ -9,11 +9,11 @@ import { space } from '../theme/metrics';
 import { Button } from '../ui/Button';
 import { Frame } from '../ui/Frame';
 import { Column } from '../ui/layout';
-import { TextGrowth } from '../ui/Text';
+import { Text, TextGrowth } from '../ui/Text';
 import { ControlsLocked } from '../ui/Touchable';
 import { Controls } from './Controls';
 import { Dial } from './Dial';
-import { Messages } from './Messages';
+import { Messages, useCrowded } from './Messages';
 import { Progress } from './Progress';
 import { RunEnd } from './RunEnd';
 import { TopBar } from './TopBar';
@@ -22,6 +22,7 @@ import { useSafelightNote } from './useSafelightNote';
 
 function RunView({ run }: { readonly run: Run }): ReactElement {
   const { position } = run;
+  const crowded = useCrowded();
   return (
     <ControlsLocked value={run.touchLocked}>
       <TopBar run={run} />
@@ -31,7 +32,7 @@ function RunView({ run }: { readonly run: Run }): ReactElement {
           <RunEnd run={run} endedAt={position.endedAt} />
         ) : (
           <>
-            <Progress run={run} />
+            {!crowded && <Progress run={run} />}
             <Dial run={run} />
             <Controls run={run} />
           </>
@@ -41,7 +42,7 @@ function RunView({ run }: { readonly run: Run }): ReactElement {
   );
 }
 
-/** Safelight with no run, because the stored one could not be read. */
+/** Safelight with no run, because it could not be saved or read. */
 function Stranded(): ReactElement {
   const { t } = useTranslation();
   const lightUp = useLightUp();
@@ -49,6 +50,7 @@ function Stranded(): ReactElement {
   return (
     <View style={[styles.body, styles.stranded]}>
       <ErrorMessage />
+      <Text centred>{t('safelight.stranded')}</Text>
       <Button
         large
         label={t('safelight.off')}

@@ -27,7 +27,13 @@ interface Asked {
 export function DialogHost({ children }: { readonly children: ReactNode }): ReactElement {
   const [asked, setAsked] = useState<Asked | null>(null);
   const confirm = useCallback<Confirm>(
-    (question) => new Promise((resolve) => setAsked({ question, resolve })),
+    (question) =>
+      new Promise((resolve) =>
+        setAsked((earlier) => {
+          earlier?.resolve(false);
+          return { question, resolve };
+        }),
+      ),
     [],
   );
   const covered = asked !== null;

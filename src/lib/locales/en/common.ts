@@ -19,7 +19,7 @@ export const common = {
 
 export const errors = {
   saveFailed: 'Could not save. Free some storage space and try again.',
-  runSaveFailed: 'Could not save the run. It goes on, but keep the app open.',
+  runSaveFailed: 'Could not save the run. Keep the app open.',
   unreadable_one: '{{count}} saved item could not be read. It has been set aside, not erased.',
   unreadable_other:
     '{{count}} saved items could not be read. They have been set aside, not erased.',
