@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import type { Run } from '../../lib/schema/run';
 import { isActive } from '../../lib/timer/position';
 import { useApp, useAppStore } from '../app/storeHooks';
+import { space } from '../theme/metrics';
 import { Button } from '../ui/Button';
 import { useConfirm } from '../ui/DialogHost';
 import { Row } from '../ui/layout';
@@ -70,7 +71,7 @@ export function TopBar({ run }: { readonly run: Run }): ReactElement {
   }
 
   return (
-    <Row gap="xs">
+    <Row gap="sm" style={{ paddingRight: space.sm }}>
       <Button
         {...tile}
         layout="icon"
