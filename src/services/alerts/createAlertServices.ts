@@ -1,5 +1,0 @@
-import type { AlertServices } from './types';
-
-export function createAlertServices(): AlertServices {
-  return {};
-}
