@@ -5,3 +5,13 @@ jest.mock(
   () =>
     jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default,
 );
+
+const mockNavigationBar = { setHidden: jest.fn(async () => {}) };
+jest.mock('expo', () => {
+  const expo = jest.requireActual<typeof import('expo')>('expo');
+  return {
+    ...expo,
+    requireNativeModule: (name: string) =>
+      name === 'ExpoNavigationBar' ? mockNavigationBar : expo.requireNativeModule(name),
+  };
+});

@@ -7,7 +7,9 @@ import { launchApp, settled } from './fixtures';
 export async function renderApp(launched?: Awaited<ReturnType<typeof launchApp>>) {
   const app = launched ?? (await launchApp());
   render(<App store={app.store} />);
+  // The tab bar and the lists each finish their first render on a timeout.
   await act(settled);
+  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
   return app;
 }
 

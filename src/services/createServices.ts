@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytes } from 'expo-crypto';
 import { v4 } from 'uuid';
 
-import { createAlertServices } from './alerts/createAlertServices';
+import { createNotifier } from './alerts/notifier';
 import { brightness } from './brightness/brightness';
 import { systemClock } from './clock';
 import { createCuePlayer } from './cues/cuePlayer';
@@ -20,7 +20,6 @@ const newId = (): string => v4({ random: getRandomBytes(16) });
 export function createServices(): Services {
   const fileServices = createFileServices();
   return {
-    ...createAlertServices(),
     ...fileServices,
     ...createScanServices(fileServices),
     brightness,
@@ -29,6 +28,7 @@ export function createServices(): Services {
     keepAwake,
     locale: readDeviceLocale(),
     newId,
+    notifier: createNotifier(systemClock),
     presence: appPresence,
     repository: createRepository(AsyncStorage, newId),
   };

@@ -1,4 +1,4 @@
-import type { AlertServices } from './alerts/types';
+import type { Notifier } from './alerts/types';
 import type { Brightness } from './brightness/types';
 import type { Clock } from './clock';
 import type { CuePlayer } from './cues/types';
@@ -10,13 +10,14 @@ import type { ScanServices } from './scan/types';
 import type { Repository } from './storage/repository';
 
 /** Everything that the app asks of the device. */
-export interface Services extends AlertServices, FileServices, ScanServices {
+export interface Services extends FileServices, ScanServices {
   readonly brightness: Brightness;
   readonly clock: Clock;
   readonly cues: CuePlayer;
   readonly keepAwake: KeepAwake;
   readonly locale: DeviceLocale;
   readonly newId: () => string;
+  readonly notifier: Notifier;
   readonly presence: Presence;
   readonly repository: Repository;
 }

@@ -36,5 +36,6 @@ export function createAppStore(services: Services): AppStore {
       ...createSettingsSlice(context),
     };
   });
+  store.getState().listenForActions();
   return { ...store, i18n };
 }

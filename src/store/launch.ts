@@ -23,7 +23,7 @@ export function createLaunchSlice({ set, get, services }: SliceContext): LaunchS
     ]);
     set({ settings: settings?.value ?? defaultSettings });
     restoreRun(run?.value ?? null);
-    restoreSafelight(dimmed, run === null || run.unreadable > 0);
+    restoreSafelight(dimmed);
     set({ ready: true });
   }
 

@@ -18,11 +18,13 @@ export interface RunSlice {
   readonly timerOpen: boolean;
   setTimerOpen(open: boolean): void;
   restoreRun(run: Run | null): void;
+  /** Brings the run up to the present, and resolves once storage and the alerts match it. */
+  wake(): Promise<void>;
   /** Starts a run in place of any other. */
   beginRun(plan: RunPlan): Promise<void>;
   /**
-   * The one way to change the run. It applies at once and resolves when it is saved. Given a
-   * `runId`, it does nothing to any other run.
+   * The one way to change the run. It applies at once and resolves when storage and the alerts
+   * match. Given a `runId`, it does nothing to any other run.
    */
   command(command: Command, runId?: string): Promise<void>;
   /** Forgets the run and leaves the timer. */
@@ -49,16 +51,23 @@ export function createRunSlice(context: SliceContext): RunSlice {
     awakeInTurn(() => services.keepAwake(active)).catch(() => undefined);
   }
 
+  /** Neither waits for the other: a full disk must not stop the alerts, nor they a save. */
+  async function persist(): Promise<void> {
+    await Promise.all([saver.sync(), get().syncAlerts()]);
+  }
+
   /** Shows the run, wakes for its next change, and saves it if it is not the one already shown. */
   function show(run: Run | null, now: number): Promise<void> {
     const before = get().run;
-    set({ run, now });
+    // The film may be in the wrong bath, which matters more than whatever else is on screen.
+    const missedMore = !!run?.missed && run.missed.lastIndex !== before?.missed?.lastIndex;
+    set({ run, now, ...(missedMore && { timerOpen: true }) });
     wasInFront = presence.isInFront();
     cancelWake?.();
     const wakeAt = run && nextChangeAt(run, now);
     cancelWake = wakeAt === null ? undefined : clock.after(wakeAt - clock.now(), tick);
     if (isActive(run) !== isActive(before)) holdDevice();
-    return run === before ? Promise.resolve() : saver.sync();
+    return run === before ? Promise.resolve() : persist();
   }
 
   /** Brings the run up to `now`, sounding the cue that has fallen due. */
@@ -66,6 +75,7 @@ export function createRunSlice(context: SliceContext): RunSlice {
     const { run: before, now: seenAt } = get();
     if (!before) return null;
     const run = followClock(before, seenAt, now);
+    if (wasInFront) get().markAlertsSpent();
     if (isAudible(wasInFront)) {
       const cue = latestCue(run, Math.max(seenAt, now - STALL_MS), now);
       if (cue) get().playCue(cue);
@@ -80,7 +90,13 @@ export function createRunSlice(context: SliceContext): RunSlice {
     void show(settle(now), now);
   }
 
+  function wake(): Promise<void> {
+    tick();
+    return persist();
+  }
+
   return {
+    wake,
     run: null,
     now: 0,
     timerOpen: false,
@@ -90,15 +106,13 @@ export function createRunSlice(context: SliceContext): RunSlice {
       const now = clock.now();
       saver.restored(stored);
       set({ run: stored, now, timerOpen: stored !== null });
-      tick();
-      holdDevice();
-      void saver.sync();
-      presence.onChange(() => {
-        tick();
+      const onPresence = (): void => {
+        // This also tries a failed save again: leaving the app may be the last chance.
+        void wake();
         holdDevice();
-        // Tries again a save that failed: leaving the app may be the last chance.
-        void saver.sync();
-      });
+      };
+      onPresence();
+      presence.onChange(onPresence);
     },
 
     async beginRun(plan) {
@@ -120,6 +134,7 @@ export function createRunSlice(context: SliceContext): RunSlice {
       if (!before || (runId !== undefined && runId !== before.id)) return show(before, now);
       const run = applyCommand(before, command, now);
       if (run !== before) get().dismissProblem();
+      if (run.position !== before.position) get().markAlertsSpent();
       if (isAudible(presence.isInFront()) && commandAgitates(before, command, run, now)) {
         get().playCue('agitate');
       }

@@ -9,7 +9,7 @@ export interface SafelightSlice {
   /** Safelight was on, but its run could not be saved or read. The room may still be dark. */
   readonly strandedInSafelight: boolean;
   readonly dimmingFailed: boolean;
-  restoreSafelight(dimmed: Loaded<Dimmed | null> | null, runUnreadable?: boolean): void;
+  restoreSafelight(dimmed: Loaded<Dimmed | null> | null): void;
   leaveStrandedSafelight(): void;
 }
 
