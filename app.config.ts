@@ -1,8 +1,36 @@
 import type { ExpoConfig } from 'expo/config';
+import {
+  withEntitlementsPlist,
+  withGradleProperties,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 import scannerPlugins from './config/scanner.json';
 
 const BLACK = '#000000';
+
+const APP_ID = process.env.APP_ID ?? 'app.filmdevelopment.assistant';
+const release = process.env.APP_VARIANT === 'release';
+
+const android = (...names: string[]): string[] => names.map((name) => `android.permission.${name}`);
+
+/** expo-notifications asks for push, which this app never uses. */
+const withoutPush: ConfigPlugin = (base) =>
+  withEntitlementsPlist(base, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+
+/** AsyncStorage stops at 6 MB on Android, which years of notes would pass. */
+const withRoomForNotes: ConfigPlugin = (base) =>
+  withGradleProperties(base, (mod) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    mod.modResults = [
+      ...mod.modResults.filter((item) => item.type !== 'property' || item.key !== key),
+      { type: 'property', key, value: '512' },
+    ];
+    return mod;
+  });
 
 const config: ExpoConfig = {
   name: 'Film Development Assistant',
@@ -11,7 +39,34 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: BLACK,
-  ios: { supportsTablet: true },
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    // Otherwise an iPad would ignore the orientation.
+    requireFullScreen: true,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BLACK },
+    // Android 12 has only the second; from 13 the first is granted to timers without asking.
+    permissions: android(
+      'USE_EXACT_ALARM',
+      'SCHEDULE_EXACT_ALARM',
+      'POST_NOTIFICATIONS',
+      'VIBRATE',
+    ),
+    // A development build needs the network to reach its bundler.
+    blockedPermissions: android(
+      'RECORD_AUDIO',
+      'WRITE_SETTINGS',
+      'SYSTEM_ALERT_WINDOW',
+      ...(release ? ['INTERNET'] : []),
+    ),
+  },
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
   plugins: [
     'expo-asset',
@@ -21,6 +76,13 @@ const config: ExpoConfig = {
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        sounds: ['agitate', 'drain', 'change'].map((cue) => `./assets/sounds/${cue}.wav`),
+      },
     ],
     // A relaunch in a darkroom is black and dim red from its first frame.
     [
@@ -33,4 +95,5 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// The plugin that is applied first has the last word.
+export default withoutPush(withRoomForNotes(config));
