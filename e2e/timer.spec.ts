@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { NOON, SMALL_PHONE } from './support/app';
 import { cuesSoFar, recordCues } from './support/cues';
-import { timerFitFaults } from './support/layout';
+import { expectTimerToFit } from './support/layout';
 import { recordWork, TICKING, workDuring } from './support/renders';
 import { damageRun, fillStorage } from './support/storage';
 import { test } from './support/test';
@@ -168,7 +168,7 @@ test('a damaged run is reported, and outlives the next run', async ({ app, page 
 });
 
 test('the timer fits a small phone in each of its states', async ({ app, page }) => {
-  const fits = () => expect.poll(() => timerFitFaults(page)).toEqual([]);
+  const fits = () => expectTimerToFit(app);
   await page.setViewportSize(SMALL_PHONE);
   await app.openSetup('Cs41');
   await app.get('setup-temperature').fill('38');

@@ -24,6 +24,10 @@ export class App {
     return this.page.getByRole('button', { name });
   }
 
+  field(label: string): Locator {
+    return this.page.getByRole('textbox', { name: label, exact: true });
+  }
+
   async tap(...testIDs: string[]): Promise<void> {
     for (const testID of testIDs) await this.get(testID).click();
   }

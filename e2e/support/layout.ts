@@ -1,10 +1,12 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+import type { App } from './app';
 
 /**
  * What is wrong with the timer's fit: anything that scrolls, text that is cut off or leaves the
  * screen, a control under 64 points, or controls and readouts that overlap.
  */
-export function timerFitFaults(page: Page): Promise<string[]> {
+function timerFitFaults(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const faults: string[] = [];
     const shown = [...document.querySelectorAll<HTMLElement>('#root *')].filter(
@@ -42,4 +44,14 @@ export function timerFitFaults(page: Page): Promise<string[]> {
     }
     return faults;
   });
+}
+
+export async function expectTimerToFit(app: App, state?: string): Promise<void> {
+  await expect
+    .poll(async () => {
+      // A change of layout is measured on a timeout, which the stopped clock holds back.
+      await app.wait(0.01);
+      return timerFitFaults(app.page);
+    }, state)
+    .toEqual([]);
 }

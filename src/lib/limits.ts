@@ -8,6 +8,14 @@ export const limits = {
   tempC: { min: 0, max: 100 },
   tankMl: { min: 50, max: 5000 },
   rolls: { min: 1, max: 99 },
+  dilutionConcentrate: { min: 0.1, max: 1000 },
+  dilutionWater: { min: 0, max: 10_000 },
+  agitationSec: { min: 0, max: 99 * 60 + 59 },
+  exposureIndex: { min: 1, max: 1_000_000 },
+  batchMl: { min: 10, max: 100_000 },
+  batchCapacity: { min: 1, max: 9999 },
+  batchRolls: { min: 0, max: 9999 },
+  year: { min: 1900, max: 2200 },
   runDays: 365,
 } as const;
 

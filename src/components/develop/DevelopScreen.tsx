@@ -1,21 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { limits } from '../../lib/limits';
 import { Page } from '../app/Page';
 import { space } from '../theme/metrics';
+import { Button } from '../ui/Button';
 import { Input } from '../ui/Input';
 import { Column } from '../ui/layout';
+import { LanguageOffer } from './LanguageOffer';
 import { RecipeList } from './RecipeList';
 import { RunBanner } from './RunBanner';
 
 export function DevelopScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const narrow = useWindowDimensions().width < 380;
   const [query, setQuery] = useState('');
   return (
-    <Page tabRoot title={t('common.tabs.develop')}>
+    <Page
+      tabRoot
+      title={t('common.tabs.develop')}
+      action={
+        <Button
+          icon={Plus}
+          layout={narrow ? 'icon' : 'row'}
+          label={t('develop.newRecipe')}
+          onPress={() => navigation.navigate('RecipeEditor', {})}
+          testID="recipe-new"
+        />
+      }
+    >
       <Column style={{ paddingHorizontal: space.lg, paddingBottom: space.xs }}>
         <RunBanner />
+        <LanguageOffer />
         <Input
           label={t('develop.search')}
           placeholder={t('develop.search')}

@@ -8,6 +8,7 @@ import { formatDuration, type Format } from '../../lib/format';
 import { developerLine } from '../../lib/recipes/wording';
 import type { Recipe } from '../../lib/schema/recipe';
 import { search, searchKey } from '../../lib/search';
+import { sortedBy } from '../../lib/sortedBy';
 import { totalSec } from '../../lib/timer/describe';
 import { useApp, useFormat } from '../app/storeHooks';
 import { space } from '../theme/metrics';
@@ -24,11 +25,6 @@ interface Item {
 
 function searchable(recipe: Recipe): Item {
   return { recipe, key: `${searchKey(recipe.film)} ${searchKey(recipe.developerName)}` };
-}
-
-function byFilm(a: Item, b: Item): number {
-  const [first, second] = [a.key + a.recipe.createdAt, b.key + b.recipe.createdAt];
-  return Number(first > second) - Number(first < second);
 }
 
 const RecipeRow = memo(function RecipeRow(props: { recipe: Recipe; format: Format }): ReactElement {
@@ -53,7 +49,10 @@ export function RecipeList({ query }: { readonly query: string }): ReactElement 
   const builtInRecipes = useBuiltInRecipes();
   const ownRecipes = useApp((state) => state.library.recipes);
   const builtInItems = useMemo(() => builtInRecipes.map(searchable), [builtInRecipes]);
-  const ownItems = useMemo(() => ownRecipes.map(searchable).sort(byFilm), [ownRecipes]);
+  const ownItems = useMemo(
+    () => sortedBy(ownRecipes.map(searchable), ({ key, recipe }) => key + recipe.createdAt),
+    [ownRecipes],
+  );
 
   const builtIn = {
     key: 'builtIn',

@@ -83,6 +83,15 @@ export function RecipeScreen({ route: { params } }: Props): ReactElement {
   return (
     <Page
       title={t(recipe.builtIn ? 'develop.builtIn' : 'develop.mine')}
+      action={
+        !recipe.builtIn && (
+          <Button
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('RecipeEditor', { recipeId: recipe.id })}
+            testID="recipe-edit"
+          />
+        )
+      }
       footer={
         <Button
           large

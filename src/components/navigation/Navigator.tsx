@@ -3,10 +3,19 @@ import { createStaticNavigation, DarkTheme, type StaticParamList } from '@react-
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
 
+import { BatchEditorScreen } from '../chemicals/BatchEditorScreen';
+import { ChemicalEditorScreen } from '../chemicals/ChemicalEditorScreen';
+import { ChemicalScreen } from '../chemicals/ChemicalScreen';
+import { ChemicalsScreen } from '../chemicals/ChemicalsScreen';
 import { DevelopScreen } from '../develop/DevelopScreen';
 import { RecipeScreen } from '../develop/RecipeScreen';
-import { moreScreens, moreTab } from '../more/routes';
-import { scanScreens, scanTabs } from '../scan/routes';
+import { JournalEntryScreen } from '../journal/JournalEntryScreen';
+import { JournalScreen } from '../journal/JournalScreen';
+import { MoreScreen } from '../more/MoreScreen';
+import { PhotosScreen } from '../photos/PhotosScreen';
+import { RecipeEditorScreen } from '../recipeEditor/RecipeEditorScreen';
+import { ScanScreen } from '../scan/ScanScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
 import { SetupScreen } from '../setup/SetupScreen';
 import { useTheme } from '../theme/ThemeContext';
 import { navigatePending, navigationRef } from './navigationRef';
@@ -15,12 +24,24 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   tabBar: (props) => <TabBar {...props} />,
-  screens: { Develop: DevelopScreen, ...scanTabs, ...moreTab },
+  screens: { Develop: DevelopScreen, Scan: ScanScreen, Photos: PhotosScreen, More: MoreScreen },
 });
 
 const Stack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
-  screens: { Tabs, Recipe: RecipeScreen, Setup: SetupScreen, ...moreScreens, ...scanScreens },
+  screens: {
+    Tabs,
+    Recipe: RecipeScreen,
+    Setup: SetupScreen,
+    RecipeEditor: RecipeEditorScreen,
+    Journal: JournalScreen,
+    JournalEntry: JournalEntryScreen,
+    Chemicals: ChemicalsScreen,
+    Chemical: ChemicalScreen,
+    ChemicalEditor: ChemicalEditorScreen,
+    BatchEditor: BatchEditorScreen,
+    Settings: SettingsScreen,
+  },
 });
 
 type Routes = StaticParamList<typeof Stack>;

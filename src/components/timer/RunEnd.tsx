@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { isSameDay } from 'date-fns/isSameDay';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
@@ -9,12 +10,14 @@ import { formatDuration } from '../../lib/format';
 import type { Run } from '../../lib/schema/run';
 import { secondsSince } from '../../lib/timer/describe';
 import { useApp, useFormat } from '../app/storeHooks';
+import { whenNavigable } from '../navigation/navigationRef';
 import { space } from '../theme/metrics';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Card, Column, Fact, Row } from '../ui/layout';
 import { Scroll } from '../ui/Scroll';
 import { Text } from '../ui/Text';
+import { useCrowded } from './Messages';
 import { UndoButton, useCanUndo } from './UndoButton';
 import { useLightUp } from './useLightUp';
 
@@ -25,16 +28,22 @@ export function RunEnd({ run, endedAt }: { run: Run; endedAt: number }): ReactEl
   const lightUp = useLightUp();
   const closeRun = useApp((state) => state.closeRun);
   const endedToday = useApp(({ now }) => isSameDay(now, endedAt));
+  const crowded = useCrowded();
   const canUndo = useCanUndo();
   const finished = run.position.state === 'finished';
   const time = format.time(endedAt);
+
+  function writeJournal(): void {
+    whenNavigable((navigation) => navigation.dispatch(StackActions.push('JournalEntry', { run })));
+    void closeRun();
+  }
 
   return (
     <>
       <Scroll style={styles.summary} contentContainerStyle={styles.content}>
         <Column gap="xs" style={styles.centred} testID={finished ? 'timer-finished' : undefined}>
-          <Icon icon={finished ? CircleCheck : CircleStop} tone="accent" size={48} />
-          <Text live centred role="heading" variant="title">
+          {!crowded && <Icon icon={finished ? CircleCheck : CircleStop} tone="accent" size={48} />}
+          <Text live centred role="heading" variant={crowded ? 'heading' : 'title'}>
             {t(finished ? 'timer.finished' : 'timer.abandoned')}
           </Text>
           <Text centred tone="muted">
@@ -45,24 +54,40 @@ export function RunEnd({ run, endedAt }: { run: Run; endedAt: number }): ReactEl
               name={t('timer.endedAt')}
               value={endedToday ? time : `${format.date(endedAt)}, ${time}`}
             />
-            <Fact
-              name={t('timer.took')}
-              value={formatDuration(secondsSince(run.startedAt, endedAt))}
-            />
-            <Fact name={t('timer.temperature')} value={format.temperature(run.actualTempC)} />
+            {!crowded && (
+              <>
+                <Fact
+                  name={t('timer.took')}
+                  value={formatDuration(secondsSince(run.startedAt, endedAt))}
+                />
+                <Fact name={t('timer.temperature')} value={format.temperature(run.actualTempC)} />
+              </>
+            )}
           </Card>
         </Column>
       </Scroll>
-      <Row>
-        <Button
-          large
-          label={t('common.done')}
-          onPress={() => lightUp(closeRun)}
-          testID="timer-done"
-          style={styles.grow}
-        />
-        {canUndo && <UndoButton style={styles.grow} />}
-      </Row>
+      <Column gap="md">
+        {/* Undo is where Skip was, so a second tap on Skip cannot close the run. */}
+        <Row>
+          <Button
+            large
+            label={t('common.done')}
+            onPress={() => lightUp(closeRun)}
+            testID="timer-done"
+            style={styles.grow}
+          />
+          {canUndo && <UndoButton style={styles.grow} />}
+        </Row>
+        {finished && (
+          <Button
+            large
+            kind="primary"
+            label={t('timer.journal')}
+            onPress={() => lightUp(writeJournal)}
+            testID="timer-journal"
+          />
+        )}
+      </Column>
     </>
   );
 }

@@ -1,5 +1,12 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  type LayoutChangeEvent,
+  type ScrollViewProps,
+} from 'react-native';
 
 import { space } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
@@ -19,8 +26,26 @@ export function useScrollProps(): ScrollViewProps {
 /** A scrolling column. With `padded`, it is the body of an ordinary screen. */
 export function Scroll(props: ScrollViewProps & { readonly padded?: boolean }): ReactElement {
   const { padded, contentContainerStyle, ...rest } = props;
+  const scroll = useRef<ScrollView>(null);
+  const offset = useRef(0);
+
+  /** Android keeps the focused field in view when the keyboard takes room; iOS does not. */
+  function revealField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (Platform.OS !== 'ios' || !padded) return;
+    TextInput.State.currentlyFocusedInput()?.measureInWindow((_x, y, _width, height) => {
+      scroll.current?.getNativeScrollRef()?.measureInWindow((_left, top) => {
+        const hidden = y + height + 2 * space.xl - (top + layout.height);
+        if (hidden > 0) scroll.current?.scrollTo({ y: offset.current + hidden });
+      });
+    });
+  }
+
   return (
     <ScrollView
+      ref={scroll}
+      onLayout={revealField}
+      onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+      scrollEventThrottle={16}
       // So that a keyboard can scroll text that holds no control.
       tabIndex={0}
       {...useScrollProps()}

@@ -1,5 +1,28 @@
 import type { Batch } from '../schema/chemical';
+import type { JournalEntry } from '../schema/journal';
 import type { Run } from '../schema/run';
+import type { Library } from '../schema/stored';
+import { sortedBy } from '../sortedBy';
+
+export function isExhausted({ capacityRolls, rollsUsed }: Batch): boolean {
+  return capacityRolls !== null && rollsUsed >= capacityRolls;
+}
+
+export type NamedBatch = NonNullable<JournalEntry['batch']>;
+
+/** Every batch with its chemical's name, the most recently mixed first. */
+export function namedBatches({
+  batches,
+  chemicals,
+}: Pick<Library, 'batches' | 'chemicals'>): NamedBatch[] {
+  const names = new Map(chemicals.map(({ id, name }) => [id, name]));
+  return sortedBy(batches, ({ mixedAt }) => mixedAt)
+    .reverse()
+    .flatMap(({ id, chemicalId, mixedAt }) => {
+      const chemicalName = names.get(chemicalId);
+      return chemicalName === undefined ? [] : [{ id, chemicalName, mixedAt }];
+    });
+}
 
 /**
  * The batch with this run's rolls counted if, and only if, the run is finished. Safe to repeat,

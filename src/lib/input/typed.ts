@@ -1,4 +1,4 @@
-import { isWithin, type Range } from '../limits';
+import { admit, isWithin, type Range } from '../limits';
 
 /** A value read from a field, or the reason why there is none. */
 export type Typed<Value, Problem extends string> =
@@ -43,6 +43,19 @@ export function readQuantity(text: string): Typed<Quantity, 'blank' | 'notANumbe
       unit: unit.replaceAll('.', ''),
     },
   };
+}
+
+/** The quantity times `scale`. "1,000" is taken in whichever sense falls within the range. */
+export function amountWithin(
+  { amount, asThousands }: Quantity,
+  range: Range,
+  scale = 1,
+): Typed<number, 'outOfRange' | 'ambiguous'> {
+  const [value, other] = [amount, asThousands].flatMap((each) =>
+    each === null ? [] : (admit(each * scale, range) ?? []),
+  );
+  if (value === undefined) return { problem: 'outOfRange' };
+  return other === undefined ? { value } : { problem: 'ambiguous' };
 }
 
 export type WholeNumberProblem = 'blank' | 'notWhole' | 'outOfRange';

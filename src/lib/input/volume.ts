@@ -1,7 +1,7 @@
-import { admit, type Range } from '../limits';
+import type { Range } from '../limits';
 import type { VolumeUnit } from '../schema/settings';
 import { toMl } from '../units';
-import { readQuantity, type Typed } from './typed';
+import { amountWithin, readQuantity, type Typed } from './typed';
 
 export type VolumeProblem = 'blank' | 'notANumber' | 'outOfRange' | 'ambiguous';
 
@@ -12,7 +12,7 @@ const ML_PER_TYPED_UNIT: readonly (readonly [RegExp, number])[] = [
   [/^((us)?(fl)?oz|ounces?)$/, toMl(1, 'oz')],
 ];
 
-/** Reads a volume into ml. "1,000" is taken in whichever sense falls within the range. */
+/** Reads a volume into ml. */
 export function readVolume(
   text: string,
   unit: VolumeUnit,
@@ -21,11 +21,5 @@ export function readVolume(
   const { value: quantity, problem } = readQuantity(text);
   if (!quantity) return { problem };
   const mlPerUnit = ML_PER_TYPED_UNIT.find(([name]) => name.test(quantity.unit || unit))?.[1];
-  if (!mlPerUnit) return { problem: 'notANumber' };
-
-  const [value, other] = [quantity.amount, quantity.asThousands].flatMap((amount) =>
-    amount === null ? [] : (admit(amount * mlPerUnit, rangeMl) ?? []),
-  );
-  if (value === undefined) return { problem: 'outOfRange' };
-  return other === undefined ? { value } : { problem: 'ambiguous' };
+  return mlPerUnit ? amountWithin(quantity, rangeMl, mlPerUnit) : { problem: 'notANumber' };
 }

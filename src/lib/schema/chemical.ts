@@ -9,6 +9,7 @@ export const chemicalSchema = z.object({
   defaultDilution: dilutionSchema,
   notes: notesSchema,
 });
+export type Chemical = z.infer<typeof chemicalSchema>;
 
 export const batchSchema = z.object({
   id: idSchema,

@@ -1,15 +1,25 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema, nameSchema, notesSchema, tempCSchema } from './fields';
+import {
+  idSchema,
+  instantSchema,
+  nameSchema,
+  notesSchema,
+  optionalNameSchema,
+  tempCSchema,
+} from './fields';
 
+/** It holds its own copy of each name, and so stays readable when a recipe or batch is gone. */
 export const journalEntrySchema = z.object({
   id: idSchema,
   runId: idSchema.nullable(),
   recipeId: idSchema.nullable(),
   date: instantSchema,
   film: nameSchema,
+  developerName: optionalNameSchema,
   actualTempC: tempCSchema,
-  batchId: idSchema.nullable(),
+  batch: z.object({ id: idSchema, chemicalName: nameSchema, mixedAt: instantSchema }).nullable(),
   notes: notesSchema,
   rating: z.int().min(1).max(5).nullable(),
 });
+export type JournalEntry = z.infer<typeof journalEntrySchema>;

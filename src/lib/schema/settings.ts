@@ -31,3 +31,17 @@ export const defaultSettings: Settings = {
   safelight: false,
   safelightNoteSeen: false,
 };
+
+export type OutputFormat = Settings['outputFormat'];
+
+export const outputFormatNames: Readonly<Record<OutputFormat, string>> = {
+  jpeg: 'JPEG',
+  png: 'PNG',
+  tiff: 'TIFF',
+  webp: 'WebP',
+};
+
+export const unitPresets = {
+  metric: { tempScale: 'C', volumeUnit: 'ml' },
+  imperial: { tempScale: 'F', volumeUnit: 'oz' },
+} as const;

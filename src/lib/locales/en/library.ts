@@ -1,1 +1,107 @@
-export const settings = { title: 'Settings', temperature: 'Temperature', volume: 'Volume' };
+export const form = {
+  required: 'Enter a name.',
+  tooLong: 'This has {{length}} characters. The limit is {{max}}.',
+  number: 'Enter a number from {{min}} to {{max}}.',
+  date: 'There is no such day.',
+  year: 'Enter the year with four digits.',
+  parts: { day: 'Day', month: 'Month', year: 'Year' },
+  name: 'Name',
+  notes: 'Notes',
+  none: 'None',
+  search: 'Search',
+  narrow: 'Type to see more.',
+  invalid: 'Correct the marked fields, then save.',
+  discardTitle: 'Discard your changes?',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteBody: 'This cannot be undone.',
+};
+
+export const editor = {
+  title: 'Edit recipe',
+  film: 'Film',
+  developer: 'Developer',
+  fromChemicals: 'From Chemicals',
+  factorHint: 'Per °C. Use 1.10 if you do not know it, or 1.00 to leave times alone.',
+  stepTitle: '{{number}}. {{name}}',
+  stepName: 'Step name',
+  kind: 'Kind',
+  kindHint: 'Only developer steps follow the temperature.',
+  kinds: {
+    developer: 'Developer',
+    stop: 'Stop bath',
+    fixer: 'Fixer',
+    wash: 'Wash',
+    other: 'Other',
+  },
+  time: 'Time',
+  initialSec: 'Agitate at the start for',
+  everySec: 'Then every',
+  forSec: 'For',
+  repeatNeedsBoth: 'To repeat, fill in both “Then every” and “For”.',
+  stepInvalid: 'Needs correcting',
+  up: 'Move up',
+  down: 'Move down',
+  deleteStep: 'Delete step',
+  addStep: 'Add step',
+  stepLimit: 'A recipe can have up to {{max}} steps.',
+};
+
+export const chemicals = {
+  title: 'Chemicals',
+  empty: 'No chemicals yet. Add one to use it in recipes and to keep count of its batches.',
+  add: 'Add chemical',
+  edit: 'Edit chemical',
+  type: 'Type',
+  types: {
+    developer: 'Developer',
+    stop: 'Stop bath',
+    fixer: 'Fixer',
+    wetting: 'Wetting agent',
+    bleach: 'Bleach',
+    blix: 'Blix',
+    stabilizer: 'Stabiliser',
+    other: 'Other',
+  },
+  defaultDilution: 'Default dilution',
+  deleteBody_one: '{{count}} batch goes with it. Recipes and the journal keep its name.',
+  deleteBody_other: '{{count}} batches go with it. Recipes and the journal keep its name.',
+};
+
+export const batches = {
+  title: 'Batches',
+  batch: 'Batch',
+  empty: 'No batches yet. Add one when you mix this chemical.',
+  add: 'Add batch',
+  mixedAt: 'Mixed on',
+  volume: 'Volume',
+  capacity: 'Capacity in rolls (optional)',
+  rollsUsed: 'Rolls processed',
+  used: 'Rolls: {{used}}',
+  usedOf: 'Rolls: {{used}} of {{capacity}}',
+  exhausted: 'Exhausted',
+  exhaustedWarning: 'This batch is exhausted, and may develop weakly.',
+  overCapacity: 'These rolls take the batch past its capacity.',
+};
+
+export const journal = {
+  title: 'Journal',
+  empty: 'No entries yet. Finish a run, or add one here.',
+  add: 'Add entry',
+  entry: 'Journal entry',
+  date: 'Date',
+  rating: 'Rating',
+  rated: 'Rated {{rating}} of 5',
+};
+
+export const settings = {
+  title: 'Settings',
+  units: 'Units',
+  unitSystems: { metric: 'Metric', imperial: 'Imperial' },
+  temperature: 'Temperature',
+  volume: 'Volume',
+  language: 'Language',
+  languageOffer: 'This app is also in {{language}}.',
+  outputFormat: 'Default output format',
+};
