@@ -16,6 +16,10 @@ export const limits = {
   batchCapacity: { min: 1, max: 9999 },
   batchRolls: { min: 0, max: 9999 },
   year: { min: 1900, max: 2200 },
+  megapixels: 100,
+  pictureMegabytes: 400,
+  backupGigabytes: 4,
+  backupDataMegabytes: 200,
   runDays: 365,
 } as const;
 

@@ -1,9 +1,85 @@
 import { z } from 'zod';
 
 import { idSchema, instantSchema } from './fields';
+import { settingsSchema } from './settings';
+
+/** Relative, since an iPhone moves the documents folder on each update, and never outside `photos/`. */
+const pathSchema = z.string().regex(/^photos\/\w[\w-]*\.[a-z]+$/);
+const level = z.number().min(-100).max(100);
+const share = z.number().min(0).max(1);
+const byte = z.number().min(0).max(255);
+
+const editsSchema = z.object({
+  brightness: level,
+  contrast: level,
+  shadows: level,
+  highlights: level,
+  gains: z.object({ r: level, g: level, b: level }),
+  /** In the picture as shown, after turning and mirroring. Null is the frame guide's. */
+  crop: z.object({ x: share, y: share, w: share.positive(), h: share.positive() }).nullable(),
+  /** Quarter turns clockwise. Mirroring comes after. */
+  turns: z.int().min(0).max(3),
+  mirrored: z.boolean(),
+});
+export type Edits = z.infer<typeof editsSchema>;
+export type Rect = NonNullable<Edits['crop']>;
 
 export const photoSchema = z.object({
   id: idSchema,
+  sourcePath: pathSchema,
+  /** Null from the capture until it is first converted. */
+  output: z
+    .object({
+      path: pathSchema,
+      format: settingsSchema.shape.outputFormat,
+      width: z.int().positive(),
+      height: z.int().positive(),
+      bytes: z.int().positive(),
+    })
+    .nullable(),
+  format: z.enum(['135', '110', '16mm', 'S8', '4x5', '5x7', '8x10']),
+  filmType: z.enum(['colorNeg', 'bwNeg', 'slide']),
+  /** Null is found automatically. */
+  base: z.object({ r: byte, g: byte, b: byte }).nullable(),
+  edits: editsSchema,
+  rollId: idSchema.nullable(),
+  frameNo: z.int().positive().nullable(),
   createdAt: instantSchema,
   deletedAt: instantSchema.nullable(),
 });
+export type Photo = z.infer<typeof photoSchema>;
+export type Rgb = NonNullable<Photo['base']>;
+
+/** Everything that decides how a capture becomes a positive. */
+export type Treatment = Pick<Photo, 'format' | 'filmType' | 'base' | 'edits'>;
+
+export const noEdits: Edits = {
+  brightness: 0,
+  contrast: 0,
+  shadows: 0,
+  highlights: 0,
+  gains: { r: 0, g: 0, b: 0 },
+  crop: null,
+  turns: 0,
+  mirrored: false,
+};
+
+/** The files that cannot be made again, and so belong in a backup. */
+export function photoFiles({ sourcePath, output }: Photo): string[] {
+  return output ? [sourcePath, output.path] : [sourcePath];
+}
+
+/** Named after the output, whose name is new each time it is written. */
+export function thumbnailPath(outputPath: string): string {
+  return `${outputPath.replace('photos/', 'thumbnails/')}.jpg`;
+}
+
+export const filmFormatNames: Readonly<Record<Photo['format'], string>> = {
+  '135': '135',
+  '110': '110',
+  '16mm': '16 mm',
+  S8: 'Super 8',
+  '4x5': '4×5',
+  '5x7': '5×7',
+  '8x10': '8×10',
+};

@@ -41,7 +41,6 @@ const adviceSchema = z.enum([
   'holdTemperature',
   'otherKits',
 ]);
-export type Advice = z.infer<typeof adviceSchema>;
 
 export const recipeSchema = z.object({
   id: idSchema,
