@@ -1,0 +1,123 @@
+/**
+ * Reads a zip from its central directory, a piece at a time. jszip needs the whole file in memory,
+ * and a reader that goes from the front cannot find the end of a streamed, uncompressed entry.
+ */
+import { buf as crc32 } from 'crc-32';
+import { Inflate } from 'fflate';
+
+import { Refusal } from '../refusal';
+import { chunksOf, type Source } from '../source';
+
+export interface ZipEntry {
+  /** As the zip declares it. No more than this is ever unpacked. */
+  readonly size: number;
+  /** Throws a `Refusal` if the entry turns out to be damaged. */
+  chunks(): AsyncGenerator<Uint8Array>;
+}
+
+interface Place {
+  readonly name: string;
+  readonly method: number;
+  readonly crc: number;
+  readonly size: number;
+  readonly packedSize: number;
+  readonly offset: number;
+}
+
+const [END, DIRECTORY, LOCAL] = [0x06054b50, 0x02014b50, 0x04034b50];
+const [STORED, DEFLATED] = [0, 8];
+/** The end record is 22 bytes and a comment of up to 65,535. */
+const LONGEST_END = 22 + 0xffff;
+const LARGEST_DIRECTORY = 32e6;
+/** Deflate expands at most about a thousandfold, which bounds what one piece can become. */
+const DEFLATED_STEP = 32 * 1024;
+
+async function viewAt(source: Source, offset: number, length: number): Promise<DataView> {
+  const bytes = await source.read(offset, length);
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+}
+
+async function* inflated(
+  packed: AsyncIterable<Uint8Array>,
+  damaged: Refusal,
+): AsyncGenerator<Uint8Array> {
+  const pieces: Uint8Array[] = [];
+  const inflate = new Inflate((piece) => pieces.push(piece));
+  for await (const chunk of packed) {
+    try {
+      inflate.push(chunk);
+    } catch {
+      throw damaged;
+    }
+    yield* pieces.splice(0);
+  }
+}
+
+async function* unpack(source: Source, place: Place): AsyncGenerator<Uint8Array> {
+  const damaged = new Refusal('backup.errors.damaged', { file: place.name });
+  const header = place.offset + 30 <= source.size && (await viewAt(source, place.offset, 30));
+  if (!header || header.getUint32(0, true) !== LOCAL) throw damaged;
+  const start = place.offset + 30 + header.getUint16(26, true) + header.getUint16(28, true);
+  if (start + place.packedSize > source.size || ![STORED, DEFLATED].includes(place.method))
+    throw damaged;
+
+  let [size, crc] = [0, 0];
+  for await (const chunk of place.method === STORED
+    ? chunksOf(source, start, place.packedSize)
+    : inflated(chunksOf(source, start, place.packedSize, DEFLATED_STEP), damaged)) {
+    size += chunk.length;
+    if (size > place.size) throw damaged;
+    crc = crc32(chunk, crc);
+    yield chunk;
+  }
+  if (size !== place.size || crc !== place.crc) throw damaged;
+}
+
+function* places(directory: DataView): Generator<Place> {
+  const u16 = (at: number): number => directory.getUint16(at, true);
+  const u32 = (at: number): number => directory.getUint32(at, true);
+  for (
+    let at = 0;
+    at < directory.byteLength;
+    at += 46 + u16(at + 28) + u16(at + 30) + u16(at + 32)
+  ) {
+    if (u32(at) !== DIRECTORY) throw new RangeError('Not a directory entry');
+    const name = new Uint8Array(directory.buffer, directory.byteOffset + at + 46, u16(at + 28));
+    yield {
+      // Some Windows tools write backslashes.
+      name: new TextDecoder().decode(name).replaceAll('\\', '/'),
+      method: u16(at + 10),
+      crc: u32(at + 16) | 0,
+      packedSize: u32(at + 20),
+      size: u32(at + 24),
+      offset: u32(at + 42),
+    };
+  }
+}
+
+/** The zip's entries by name. Throws a `Refusal` if it is no zip, or is cut short. */
+export async function readZip(source: Source): Promise<Map<string, ZipEntry>> {
+  const length = Math.min(source.size, LONGEST_END);
+  const tail = await viewAt(source, source.size - length, length);
+  let end = length - 22;
+  while (end >= 0 && tail.getUint32(end, true) !== END) end -= 1;
+  if (end < 0) {
+    const beginsAsZip = length >= 4 && (await viewAt(source, 0, 4)).getUint32(0, true) === LOCAL;
+    throw new Refusal(beginsAsZip ? 'backup.errors.cutShort' : 'backup.errors.notBackup');
+  }
+
+  const [size, offset] = [tail.getUint32(end + 12, true), tail.getUint32(end + 16, true)];
+  if (size > LARGEST_DIRECTORY || offset + size > source.size)
+    throw new Refusal('backup.errors.cutShort');
+  const directory = await viewAt(source, offset, size);
+  try {
+    return new Map(
+      [...places(directory)].map((place) => [
+        place.name,
+        { size: place.size, chunks: () => unpack(source, place) },
+      ]),
+    );
+  } catch {
+    throw new Refusal('backup.errors.cutShort');
+  }
+}
