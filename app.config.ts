@@ -5,8 +5,6 @@ import {
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
-import scannerPlugins from './config/scanner.json';
-
 const BLACK = '#000000';
 
 const APP_ID = process.env.APP_ID ?? 'app.filmdevelopment.assistant';
@@ -91,7 +89,24 @@ const config: ExpoConfig = {
     ],
     ['expo-status-bar', { hidden: true, style: 'light' }],
     ['expo-navigation-bar', { hidden: true, enforceContrast: false }],
-    ...(scannerPlugins as NonNullable<ExpoConfig['plugins']>),
+    'expo-image',
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera photographs your negatives. Pictures stay on this device.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission: false,
+        savePhotosPermission: 'Add to Gallery puts the photos that you choose into your library.',
+        granularPermissions: [],
+      },
+    ],
   ],
 };
 

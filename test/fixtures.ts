@@ -64,7 +64,12 @@ export async function launchApp(services = createFakeServices()) {
     /** Kills the app where it stands and opens it again after `ms`. */
     relaunch(ms = 0) {
       device.storage.writesLeft = 0;
-      return launchApp(createFakeServices(new Map(device.storage.data), clock.now() + ms));
+      const next = createFakeServices(
+        new Map(device.storage.data),
+        clock.now() + ms,
+        new Map(device.disk),
+      );
+      return launchApp({ ...next, loadImaging: services.loadImaging });
     },
   };
 }

@@ -72,6 +72,31 @@ export class App {
     await this.get('timer-countdown').waitFor();
   }
 
+  /** Taps a control that opens the file chooser, and chooses a file. */
+  async choose(testID: string, file: Buffer | string): Promise<void> {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(testID)]);
+    await chooser.setFiles(
+      typeof file === 'string'
+        ? file
+        : { name: 'file', mimeType: 'application/octet-stream', buffer: file },
+    );
+  }
+
+  /** Taps a control that downloads a file, and gives that file's path. */
+  async download(testID: string): Promise<string> {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download', { timeout: 300_000 }),
+      this.tap(testID),
+    ]);
+    return download.path();
+  }
+
+  async openPicture(file: Buffer | string): Promise<void> {
+    await this.tap('tab-scan');
+    await this.choose('scan-open', file);
+    await this.get('editor-preview').waitFor({ timeout: 60_000 });
+  }
+
   async setStepTime(index: number, minutes: number, seconds: number): Promise<void> {
     await this.get('setup-minutes').nth(index).fill(String(minutes));
     await this.get('setup-seconds').nth(index).fill(String(seconds));

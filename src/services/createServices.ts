@@ -7,10 +7,11 @@ import { brightness } from './brightness/brightness';
 import { systemClock } from './clock';
 import { createCuePlayer } from './cues/cuePlayer';
 import { readDeviceLocale } from './deviceLocale';
-import { createFileServices } from './files/createFileServices';
+import { exchange } from './files/exchange';
+import { files } from './files/files';
 import { keepAwake } from './keepAwake';
 import { appPresence } from './presence';
-import { createScanServices } from './scan/createScanServices';
+import { loadImaging } from './scan/loadImaging';
 import { createRepository } from './storage/repository';
 import type { Services } from './types';
 
@@ -18,14 +19,14 @@ import type { Services } from './types';
 const newId = (): string => v4({ random: getRandomBytes(16) });
 
 export function createServices(): Services {
-  const fileServices = createFileServices();
   return {
-    ...fileServices,
-    ...createScanServices(fileServices),
     brightness,
     clock: systemClock,
     cues: createCuePlayer(),
+    exchange,
+    files,
     keepAwake,
+    loadImaging,
     locale: readDeviceLocale(),
     newId,
     notifier: createNotifier(systemClock),

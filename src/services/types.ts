@@ -3,18 +3,21 @@ import type { Brightness } from './brightness/types';
 import type { Clock } from './clock';
 import type { CuePlayer } from './cues/types';
 import type { DeviceLocale } from './deviceLocale';
-import type { FileServices } from './files/types';
+import type { Exchange, Files } from './files/types';
 import type { KeepAwake } from './keepAwake';
 import type { Presence } from './presence';
-import type { ScanServices } from './scan/types';
+import type { Imaging } from './scan/types';
 import type { Repository } from './storage/repository';
 
 /** Everything that the app asks of the device. */
-export interface Services extends FileServices, ScanServices {
+export interface Services {
   readonly brightness: Brightness;
   readonly clock: Clock;
   readonly cues: CuePlayer;
+  readonly exchange: Exchange;
+  readonly files: Files;
   readonly keepAwake: KeepAwake;
+  readonly loadImaging: () => Promise<Imaging>;
   readonly locale: DeviceLocale;
   readonly newId: () => string;
   readonly notifier: Notifier;

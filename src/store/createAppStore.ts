@@ -7,6 +7,7 @@ import { createBackupSlice } from './backup';
 import { createCuesSlice } from './cues';
 import { createLaunchSlice } from './launch';
 import { createLibrarySlice } from './library';
+import { createPhotosSlice } from './photos';
 import { createProblemsSlice } from './problems';
 import { createRecipesSlice } from './recipes';
 import { createRecordsSlice } from './records';
@@ -27,6 +28,7 @@ export function createAppStore(services: Services): AppStore {
       ...createCuesSlice(context),
       ...createLaunchSlice(context),
       ...createLibrarySlice(context),
+      ...createPhotosSlice(context),
       ...createProblemsSlice(context),
       ...createRecipesSlice(context),
       ...createRecordsSlice(context),

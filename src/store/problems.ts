@@ -1,5 +1,6 @@
 import type { ParseKeys } from 'i18next';
 
+import { Refusal } from '../lib/refusal';
 import type { Loaded } from '../services/storage/guardedStore';
 import type { SliceContext } from './types';
 
@@ -16,6 +17,8 @@ export interface ProblemsSlice {
   dismissProblem(): void;
   /** Awaits a write and says whether it succeeded. A failure is reported; a success clears that. */
   reportWrite(write: Promise<unknown>, key?: ParseKeys): Promise<boolean>;
+  /** Does some work. If it fails, reports its cause, or else `key`, and resolves to null. */
+  attempt<Value>(work: () => Promise<Value>, key?: ParseKeys): Promise<Value | null>;
   /** Awaits a read, and reports what it could not read. Null if the read failed altogether. */
   reportRead<Value>(read: Promise<Loaded<Value>>): Promise<Loaded<Value> | null>;
 }
@@ -26,15 +29,19 @@ export function createProblemsSlice({ set, get }: SliceContext): ProblemsSlice {
     problem: null,
     report: (key, values) => set({ problem: { key, values } }),
     dismissProblem: () => set({ problem: null }),
-    async reportWrite(write, key = 'errors.saveFailed') {
+    async attempt(work, key = 'errors.saveFailed') {
       try {
-        await write;
-      } catch {
-        get().report(key);
-        return false;
+        return await work();
+      } catch (error) {
+        if (error instanceof Refusal) get().report(error.key, error.values);
+        else get().report(key);
+        return null;
       }
-      if (get().problem?.key === key) get().dismissProblem();
-      return true;
+    },
+    async reportWrite(write, key = 'errors.saveFailed') {
+      const written = await get().attempt(() => write.then(() => true), key);
+      if (written && get().problem?.key === key) get().dismissProblem();
+      return written ?? false;
     },
     async reportRead(read) {
       try {

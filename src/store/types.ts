@@ -7,6 +7,7 @@ import type { BackupSlice } from './backup';
 import type { CuesSlice } from './cues';
 import type { LaunchSlice } from './launch';
 import type { LibrarySlice } from './library';
+import type { PhotosSlice } from './photos';
 import type { ProblemsSlice } from './problems';
 import type { RecipesSlice } from './recipes';
 import type { RecordsSlice } from './records';
@@ -20,6 +21,7 @@ export type AppState = AlertsSlice &
   CuesSlice &
   LaunchSlice &
   LibrarySlice &
+  PhotosSlice &
   ProblemsSlice &
   RecipesSlice &
   RecordsSlice &

@@ -39,10 +39,8 @@ export function ChemicalEditorScreen({
       <FormChoice
         name="type"
         label={t('chemicals.type')}
-        options={chemicalSchema.shape.type.options.map((value) => ({
-          value,
-          label: t(`chemicals.types.${value}`),
-        }))}
+        values={chemicalSchema.shape.type.options}
+        nameOf={(type) => t(`chemicals.types.${type}`)}
       />
       <FormDilution name="defaultDilution" label={t('chemicals.defaultDilution')} />
       <FormText name="notes" label={t('form.notes')} multiline />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DateText } from '../../lib/forms/fields';
 import { useApp } from '../app/storeHooks';
-import { Choice } from '../ui/Choice';
+import { Choice, type ChoiceProps } from '../ui/Choice';
 import { Input } from '../ui/Input';
 import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -44,10 +44,8 @@ export function FormTemperature(props: Named): ReactElement {
 }
 
 export function FormChoice<Value>(
-  props: Named & {
-    options: readonly { value: Value; label: string }[];
-    onChange?: (value: Value) => void;
-  },
+  props: Named &
+    Pick<ChoiceProps<Value>, 'values' | 'nameOf'> & { onChange?: (value: Value) => void },
 ): ReactElement {
   const { field } = useController({ name: props.name });
   return (

@@ -66,10 +66,8 @@ export function JournalEntryScreen({ route: { params } }: Props): ReactElement {
       <FormChoice
         name="rating"
         label={t('journal.rating')}
-        options={[1, 2, 3, 4, 5, null].map((value) => ({
-          value,
-          label: value === null ? t('form.none') : String(value),
-        }))}
+        values={[1, 2, 3, 4, 5, null]}
+        nameOf={(rating) => String(rating ?? t('form.none'))}
       />
       <FormText name="notes" label={t('form.notes')} multiline />
     </FormPage>

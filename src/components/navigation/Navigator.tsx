@@ -9,11 +9,14 @@ import { ChemicalScreen } from '../chemicals/ChemicalScreen';
 import { ChemicalsScreen } from '../chemicals/ChemicalsScreen';
 import { DevelopScreen } from '../develop/DevelopScreen';
 import { RecipeScreen } from '../develop/RecipeScreen';
+import { EditorScreen } from '../editor/EditorScreen';
 import { JournalEntryScreen } from '../journal/JournalEntryScreen';
 import { JournalScreen } from '../journal/JournalScreen';
 import { MoreScreen } from '../more/MoreScreen';
+import { PhotoScreen } from '../photos/PhotoScreen';
 import { PhotosScreen } from '../photos/PhotosScreen';
 import { RecipeEditorScreen } from '../recipeEditor/RecipeEditorScreen';
+import { LightPanelScreen } from '../scan/LightPanelScreen';
 import { ScanScreen } from '../scan/ScanScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SetupScreen } from '../setup/SetupScreen';
@@ -41,6 +44,9 @@ const Stack = createNativeStackNavigator({
     ChemicalEditor: ChemicalEditorScreen,
     BatchEditor: BatchEditorScreen,
     Settings: SettingsScreen,
+    Editor: EditorScreen,
+    LightPanel: LightPanelScreen,
+    Photo: PhotoScreen,
   },
 });
 

@@ -38,10 +38,8 @@ export function StepFields({ index }: { readonly index: number }): ReactElement 
       <FormChoice
         name={`${path}.kind`}
         label={t('editor.kind')}
-        options={stepSchema.shape.kind.options.map((value) => ({
-          value,
-          label: t(`editor.kinds.${value}`),
-        }))}
+        values={stepSchema.shape.kind.options}
+        nameOf={(kind) => t(`editor.kinds.${kind}`)}
         onChange={nameAfter}
       />
       <Text variant="small" tone="muted">

@@ -7,15 +7,19 @@ import { Column, Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface Props<Value> {
+export interface ChoiceProps<Value> {
   readonly label: string;
-  readonly options: readonly { value: Value; label: string; testID?: string }[];
+  readonly values: readonly Value[];
+  readonly nameOf: (value: Value) => string;
+  /** Each option gets this with its value. */
+  readonly testID?: string;
   readonly value: Value;
   readonly onChange: (value: Value) => void;
 }
 
 /** One of a few options, all in view. */
-export function Choice<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
+export function Choice<Value>(props: ChoiceProps<Value>): ReactElement {
+  const { label, values, nameOf, value, onChange, testID } = props;
   const { colours } = useTheme();
   return (
     <Column gap="xs">
@@ -23,22 +27,22 @@ export function Choice<Value>({ label, options, value, onChange }: Props<Value>)
         {label}
       </Text>
       <Row role="radiogroup" aria-label={label} gap="sm" style={styles.options}>
-        {options.map((option) => {
-          const chosen = option.value === value;
+        {values.map((option) => {
+          const chosen = option === value;
           return (
             <Touchable
-              key={String(option.value)}
+              key={String(option)}
               role="radio"
               aria-checked={chosen}
-              label={option.label}
-              onPress={() => onChange(option.value)}
+              label={nameOf(option)}
+              onPress={() => onChange(option)}
               fill={chosen ? 'accentFill' : 'surface'}
               pressedFill={chosen ? 'accentFillPressed' : 'pressed'}
-              testID={option.testID}
+              testID={testID && `${testID}-${String(option)}`}
               style={[styles.option, { borderColor: chosen ? colours.accent : colours.outline }]}
             >
               <Text variant="strong" tone={chosen ? 'onAccentFill' : 'text'} centred>
-                {option.label}
+                {nameOf(option)}
               </Text>
             </Touchable>
           );

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import type { UserData } from '../../lib/backup/data';
 import {
+  collectionNames,
   recordSchemas,
   SCHEMA_VERSION,
   singleSchemas,
@@ -22,6 +24,13 @@ export interface Repository {
   list<Name extends CollectionName>(name: Name): Promise<Loaded<Records[Name][]>>;
   put<Name extends CollectionName>(name: Name, record: Records[Name]): Promise<void>;
   remove(name: CollectionName, id: string): Promise<void>;
+  /** Whether `open` found no root: a first launch, or a store that was emptied or damaged. */
+  wasLost(): boolean;
+  generation(): number;
+  /** Writes the next generation, and makes it the live one with a single last write. */
+  replaceAll(data: UserData): Promise<void>;
+  /** Removes a generation that is not the live one. */
+  dropGeneration(generation: number): Promise<void>;
 }
 
 /** Names the format and the generation whose keys are live, so that one write can switch them all. */
@@ -42,13 +51,27 @@ export function createRepository(store: KeyValueStore, newId: () => string): Rep
   const inTurn = createSerialQueue();
   let generation: number | null = null;
   let rootStored = false;
+  let lost = false;
 
   function liveGeneration(): number {
     if (generation === null) throw new Error('The repository is not open');
     return generation;
   }
 
-  const keyOf = (...path: string[]): string => ['film', liveGeneration(), ...path].join(':');
+  const keyIn = (within: number, ...path: string[]): string => ['film', within, ...path].join(':');
+  const keyOf = (...path: string[]): string => keyIn(liveGeneration(), ...path);
+
+  async function makeLive(next: number): Promise<void> {
+    await guarded.write(ROOT_KEY, rootSchema, { schemaVersion: SCHEMA_VERSION, generation: next });
+    generation = next;
+    rootStored = true;
+  }
+
+  async function dropGeneration(old: number): Promise<void> {
+    if (old === generation) throw new Error('The live generation cannot be dropped');
+    const keys = (await store.getAllKeys()).filter((key) => key.startsWith(keyIn(old, '')));
+    for (const key of keys) await guarded.remove(key);
+  }
 
   /** Writes a value, or removes it if null. Nothing is stored before the root that names its format. */
   function write<Value>(
@@ -59,11 +82,7 @@ export function createRepository(store: KeyValueStore, newId: () => string): Rep
     return inTurn(async () => {
       const key = keyOf(...path);
       if (value === null) return guarded.remove(key);
-      if (!rootStored) {
-        const root = { schemaVersion: SCHEMA_VERSION, generation: liveGeneration() };
-        await guarded.write(ROOT_KEY, rootSchema, root);
-        rootStored = true;
-      }
+      if (!rootStored) await makeLive(liveGeneration());
       return guarded.write(key, schema, value);
     });
   }
@@ -74,9 +93,27 @@ export function createRepository(store: KeyValueStore, newId: () => string): Rep
       const [root] = value;
       if (root && root.schemaVersion > SCHEMA_VERSION) return { value: 'newer', unreadable };
       rootStored = root !== undefined;
+      lost = !rootStored;
       generation = root?.generation ?? oldestGeneration(await store.getAllKeys());
       return { value: 'open', unreadable };
     },
+    wasLost: () => lost,
+    generation: liveGeneration,
+    dropGeneration,
+    replaceAll: ({ settings, library }) =>
+      inTurn(async () => {
+        // Without a root, a kill would leave the half-written generation as the only one to find.
+        if (!rootStored) await makeLive(liveGeneration());
+        const next = liveGeneration() + 1;
+        await dropGeneration(next);
+        await guarded.write(keyIn(next, 'settings'), singleSchemas.settings, settings);
+        for (const name of collectionNames) {
+          for (const record of library[name]) {
+            await guarded.write<unknown>(keyIn(next, name, record.id), recordSchemas[name], record);
+          }
+        }
+        await makeLive(next);
+      }),
     async read(name) {
       const { value, unreadable } = await guarded.read([keyOf(name)], singleSchemas[name]);
       return { value: value[0] ?? null, unreadable };

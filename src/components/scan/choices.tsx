@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { filmFormatNames, photoSchema, type Photo } from '../../lib/schema/photo';
+import { outputFormatNames, settingsSchema, type OutputFormat } from '../../lib/schema/settings';
+import { Choice } from '../ui/Choice';
+
+interface Props<Value> {
+  readonly value: Value;
+  readonly onChange: (value: Value) => void;
+  /** Each option gets this with its value. */
+  readonly testID: string;
+}
+
+export function FormatChoice(props: Props<Photo['format']>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Choice
+      {...props}
+      label={t('scan.format')}
+      values={photoSchema.shape.format.options}
+      nameOf={(value) => filmFormatNames[value]}
+    />
+  );
+}
+
+export function FilmTypeChoice(props: Props<Photo['filmType']>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Choice
+      {...props}
+      label={t('scan.filmType')}
+      values={photoSchema.shape.filmType.options}
+      nameOf={(value) => t(`scan.filmTypes.${value}`)}
+    />
+  );
+}
+
+export function OutputChoice(props: Props<OutputFormat> & { label?: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Choice
+      label={t('scan.output')}
+      {...props}
+      values={settingsSchema.shape.outputFormat.options}
+      nameOf={(value) => outputFormatNames[value]}
+    />
+  );
+}

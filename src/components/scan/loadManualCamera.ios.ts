@@ -1,0 +1,2 @@
+export const loadManualCamera = (): Promise<typeof import('./ManualCamera')> =>
+  import('./ManualCamera');

@@ -1,0 +1,75 @@
+import NativeSlider from '@react-native-community/slider';
+import type { KeyboardEvent, ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+
+import type { Range } from '../../lib/limits';
+import { target } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeContext';
+import { Row } from './layout';
+import { Text } from './Text';
+
+const ARROWS: Readonly<Record<string, number>> = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+};
+
+interface Props extends Range {
+  readonly label: string;
+  /** A whole number. */
+  readonly value: number;
+  /** How to show the value, if not as it is. */
+  readonly shown?: string;
+  readonly onChange: (value: number) => void;
+  /** Called once, as the gesture ends. */
+  readonly onDone?: (value: number) => void;
+}
+
+export function Slider({
+  label,
+  value,
+  shown,
+  min,
+  max,
+  onChange,
+  onDone = onChange,
+}: Props): ReactElement {
+  const { colours } = useTheme();
+  // The library's browser version takes no keys and names no range.
+  const inBrowser = {
+    tabIndex: 0 as const,
+    'aria-valuemin': min,
+    'aria-valuemax': max,
+    'aria-valuenow': value,
+    onKeyDown({ key }: KeyboardEvent) {
+      const step = ARROWS[key];
+      if (step) onDone(Math.max(min, Math.min(max, value + step * 5)));
+    },
+  };
+  return (
+    <View>
+      <Row aria-hidden style={{ justifyContent: 'space-between' }}>
+        <Text variant="small" tone="muted">
+          {label}
+        </Text>
+        <Text variant="small">{shown ?? value}</Text>
+      </Row>
+      <NativeSlider
+        {...(Platform.OS === 'web' && inBrowser)}
+        aria-label={label}
+        accessibilityLabel={label}
+        minimumValue={min}
+        maximumValue={max}
+        step={1}
+        value={value}
+        onValueChange={onChange}
+        onSlidingComplete={onDone}
+        minimumTrackTintColor={colours.accent}
+        maximumTrackTintColor={colours.outline}
+        thumbTintColor={colours.text}
+        style={{ height: target.plain, outlineColor: colours.text }}
+      />
+    </View>
+  );
+}

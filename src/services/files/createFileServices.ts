@@ -1,5 +1,0 @@
-import type { FileServices } from './types';
-
-export function createFileServices(): FileServices {
-  return {};
-}

@@ -1,0 +1,40 @@
+import { cuesAfter } from '../lib/timer/cues';
+import type { Breathe } from '../services/scan/types';
+import type { SliceContext } from './types';
+
+/** Long work lets go at least this often, so that the countdown turns over on time. */
+const SLICE_MS = 20;
+/** A cue needs a moment to start after JavaScript is free again. */
+const MARGIN_MS = 500;
+
+/**
+ * How heavy work shares the one JavaScript thread with a run. Work that cannot be cut into slices
+ * waits for a gap between cues that is long enough for it.
+ */
+export function createBreathe(
+  { get, subscribe, services: { clock } }: SliceContext,
+  onWait?: (waiting: boolean) => void,
+): Breathe {
+  let sliceStart = clock.now();
+
+  function fits(ms: number): boolean {
+    const { run, now } = get();
+    const [cue] = run ? cuesAfter(run, now) : [];
+    return !cue || cue.at - clock.now() > ms + MARGIN_MS;
+  }
+  const nextChange = (): Promise<void> =>
+    new Promise((resolve) => {
+      const stop = subscribe(() => (stop(), resolve()));
+    });
+
+  return async (ms) => {
+    if (Math.abs(clock.now() - sliceStart) >= SLICE_MS) {
+      await new Promise<void>((resolve) => clock.after(0, resolve));
+      sliceStart = clock.now();
+    }
+    if (ms <= SLICE_MS || fits(ms)) return;
+    onWait?.(true);
+    while (!fits(ms)) await nextChange();
+    onWait?.(false);
+  };
+}
