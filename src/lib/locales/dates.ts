@@ -6,7 +6,7 @@ import { fr } from 'date-fns/locale/fr';
 import { it } from 'date-fns/locale/it';
 import { ja } from 'date-fns/locale/ja';
 import { pl } from 'date-fns/locale/pl';
-import { pt } from 'date-fns/locale/pt';
+import { ptBR } from 'date-fns/locale/pt-BR';
 import { zhCN } from 'date-fns/locale/zh-CN';
 
 import type { Language } from '../schema/settings';
@@ -18,7 +18,7 @@ export const dateLocales: Readonly<Record<Language, Locale>> = {
   fr,
   it,
   pl,
-  pt,
+  pt: ptBR,
   ja,
   zh: zhCN,
 };
