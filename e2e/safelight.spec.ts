@@ -59,9 +59,10 @@ for (const viewport of [PHONE, SMALL_PHONE]) {
         await safe(`keyboard focus ${press}`, 'timer-countdown');
       }
       for (const control of ['timer-safelight', 'nav-back', 'timer-abandon']) {
-        await app.tap(control);
-        await page.keyboard.press('Tab');
+        await app.get(control).press('Enter');
         await safe(`the question after ${control}`, 'dialog-cancel');
+        await page.keyboard.press('Tab');
+        await safe(`focus in the question after ${control}`, 'dialog-cancel');
         await app.tap('dialog-cancel');
       }
       await app.wait(472);

@@ -20,7 +20,7 @@
       #root {
         display: flex;
       }
-      :focus-visible:not(input, textarea, [role='alertdialog']) {
+      :where(:focus-visible) {
         outline: 2px solid;
         outline-offset: -2px;
       }

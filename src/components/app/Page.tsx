@@ -65,8 +65,8 @@ export function Page({ title, tabRoot, action, footer, children }: Props): React
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: target.timer - space.sm, paddingLeft: space.xs, paddingRight: space.lg },
-  rootHeader: { minHeight: target.timer, paddingLeft: space.lg },
+  header: { minHeight: target.timer, paddingLeft: space.xs, paddingRight: space.lg },
+  rootHeader: { paddingLeft: space.lg },
   title: { flex: 1 },
   error: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   content: { gap: 0 },

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import Mirror from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -141,7 +141,7 @@ export function Editor({ photo, capture, ...props }: Props): ReactElement {
           <Button
             kind="bare"
             layout="icon"
-            icon={FlipHorizontal2}
+            icon={Mirror}
             label={t('edit.mirror')}
             onPress={orient(mirror)}
           />

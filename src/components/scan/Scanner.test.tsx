@@ -66,9 +66,10 @@ test('only an iPhone offers manual controls, and they stay within the camera’s
   fireEvent.press(screen.getByText('Manual'));
   await act(settled);
   expect(mockController.setExposureLocked).toHaveBeenLastCalledWith(1 / 60, 100);
-  fireEvent(screen.getByLabelText('ISO'), 'valueChange', 100);
-  fireEvent(screen.getByLabelText('Shutter'), 'valueChange', 0);
-  fireEvent(screen.getByLabelText('Focus'), 'valueChange', 20);
+  // The native slider's range starts at 1.
+  fireEvent(screen.getByLabelText('ISO'), 'valueChange', 101);
+  fireEvent(screen.getByLabelText('Shutter'), 'valueChange', 1);
+  fireEvent(screen.getByLabelText('Focus'), 'valueChange', 21);
   await act(settled);
   expect(mockController.setExposureLocked).toHaveBeenLastCalledWith(1 / 8000, 3072);
   expect(mockController.setFocusLocked).toHaveBeenLastCalledWith(0.2);

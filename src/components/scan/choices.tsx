@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { filmFormatNames, photoSchema, type Photo } from '../../lib/schema/photo';
+import { filmFormatNames, filmFormats, photoSchema, type Photo } from '../../lib/schema/photo';
 import { outputFormatNames, settingsSchema, type OutputFormat } from '../../lib/schema/settings';
 import { Choice } from '../ui/Choice';
 
@@ -18,7 +18,7 @@ export function FormatChoice(props: Props<Photo['format']>): ReactElement {
     <Choice
       {...props}
       label={t('scan.format')}
-      values={photoSchema.shape.format.options}
+      values={filmFormats}
       nameOf={(value) => filmFormatNames[value]}
     />
   );

@@ -36,6 +36,8 @@ export function Slider({
   onDone = onChange,
 }: Props): ReactElement {
   const { colours } = useTheme();
+  // The library takes a value of 0 for no value, so its range is moved to start at 1.
+  const shift = 1 - min;
   // The library's browser version takes no keys and names no range.
   const inBrowser = {
     tabIndex: 0 as const,
@@ -59,12 +61,12 @@ export function Slider({
         {...(Platform.OS === 'web' && inBrowser)}
         aria-label={label}
         accessibilityLabel={label}
-        minimumValue={min}
-        maximumValue={max}
+        minimumValue={min + shift}
+        maximumValue={max + shift}
         step={1}
-        value={value}
-        onValueChange={onChange}
-        onSlidingComplete={onDone}
+        value={value + shift}
+        onValueChange={(next) => onChange(next - shift)}
+        onSlidingComplete={(next) => onDone(next - shift)}
         minimumTrackTintColor={colours.accent}
         maximumTrackTintColor={colours.outline}
         thumbTintColor={colours.text}

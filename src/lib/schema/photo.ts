@@ -9,6 +9,8 @@ const level = z.number().min(-100).max(100);
 const share = z.number().min(0).max(1);
 const byte = z.number().min(0).max(255);
 
+export const filmFormats = ['135', '110', '16mm', 'S8', '4x5', '5x7', '8x10'] as const;
+
 const editsSchema = z.object({
   brightness: level,
   contrast: level,
@@ -37,7 +39,7 @@ export const photoSchema = z.object({
       bytes: z.int().positive(),
     })
     .nullable(),
-  format: z.enum(['135', '110', '16mm', 'S8', '4x5', '5x7', '8x10']),
+  format: z.enum(filmFormats),
   filmType: z.enum(['colorNeg', 'bwNeg', 'slide']),
   /** Null is found automatically. */
   base: z.object({ r: byte, g: byte, b: byte }).nullable(),
