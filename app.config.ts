@@ -65,6 +65,8 @@ const config: ExpoConfig = {
       ...(release ? ['INTERNET'] : []),
     ),
   },
+  // The browser build sets this to ".", so that a copy runs from any folder of any server.
+  experiments: { baseUrl: process.env.APP_BASE_URL },
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
   plugins: [
     'expo-asset',

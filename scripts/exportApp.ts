@@ -16,6 +16,7 @@ export function exportApp(platforms: readonly string[], outputDir: string): void
       stdio: 'inherit',
       env: {
         ...process.env,
+        ...(platforms.includes('web') && { APP_BASE_URL: '.' }),
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
