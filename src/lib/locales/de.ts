@@ -510,7 +510,7 @@ export const de: Translation = {
     continue: 'Start: {{step}}',
     extend: '+30 s',
     extendLabel: '+30 s, diesen Schritt verlängern',
-    skip: 'Weiter',
+    skip: 'Auslassen',
     back: 'Zurück',
     backLabel: 'Einen Schritt zurück',
     restart: 'Neustart',
@@ -522,7 +522,7 @@ export const de: Translation = {
     soundOff: 'Der Ton ist aus.',
     soundOffTap: 'Ton aus. Zum Einschalten tippen.',
     missed: {
-      ended: '{{step}}: seit {{time}} zu Ende',
+      ended: '{{step}} endete vor {{time}}',
       others: 'Auch beendet: {{steps}}.',
       alone: 'Die App war geschlossen.',
       more: '{{steps}} und {{number}} weitere',
