@@ -9,7 +9,7 @@ import { useRoom } from '../ui/useRoom';
 import { Digits, DIGITS_LINE_HEIGHT, Ring } from './Countdown';
 
 /** With less room than this the ring goes, so that the digits can stay large. */
-const SMALLEST_RING = 200;
+const SMALLEST_RING = 180;
 const SMALLEST_DIGITS = 44;
 /** Without the ring: the heights of the step's name, of the next step's, and of the least digits. */
 const NAME_HEIGHT = 26;
@@ -49,7 +49,7 @@ export function Dial({ run }: { readonly run: Run }): ReactElement {
           live
           centred
           role="heading"
-          variant={roomy ? 'title' : 'heading'}
+          variant={roomy ? 'title' : ringed && size < 210 ? 'strong' : 'heading'}
           numberOfLines={ringed ? 2 : 1}
           testID="timer-step"
           style={words}
