@@ -4,6 +4,7 @@ import { createElement } from 'react';
 
 import { App } from './src/components/App';
 import { createServices } from './src/services/createServices';
+import { followOtherTabs } from './src/services/otherTabs';
 import { createAppStore } from './src/store/createAppStore';
 
 // The black splash stays until the app knows whether safelight is on.
@@ -12,5 +13,6 @@ void preventAutoHideAsync();
 // Outside React, since a notification's button can start the app with no screen at all.
 const store = createAppStore(createServices());
 void store.getState().launch();
+followOtherTabs();
 
 registerRootComponent(() => createElement(App, { store }));

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { NOON, SMALL_PHONE } from './support/app';
+import { App, NOON, SMALL_PHONE } from './support/app';
 import { cuesSoFar, recordCues } from './support/cues';
 import { expectTimerToFit } from './support/layout';
 import { recordWork, TICKING, workDuring } from './support/renders';
@@ -218,4 +218,13 @@ test('a screen reader gets the time in words, each prompt, and named controls', 
   await expect(spoken).toHaveText(['Stop bath', 'No agitation to come']);
   await app.button('Back one step').press('Enter');
   await expect(app.get('timer-step')).toHaveText('Developer');
+});
+
+test('a tab left behind follows a pause made in another', async ({ app, page, context }) => {
+  await app.startRun();
+  await page.evaluate(() => void (document.hasFocus = () => false));
+  const second = new App(await context.newPage(), app.url);
+  await second.open();
+  await second.tap('timer-pause');
+  await expect(app.text('Paused')).toBeVisible();
 });
