@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import type { ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -16,19 +16,32 @@ import { Column, Row } from '../ui/layout';
 import { PromptBand } from './PromptBand';
 import { UndoButton, useCanUndo } from './UndoButton';
 
+interface ControlProps extends Omit<ComponentProps<typeof Button>, 'onPress' | 'style'> {
+  readonly name: Command;
+  readonly narrow?: boolean;
+}
+
+/** Its props are plain values, so that a change of step draws only the buttons that change. */
+const Control = memo(function Control({ name, narrow, ...button }: ControlProps): ReactElement {
+  const command = useApp((state) => state.command);
+  const tall = useWindowDimensions().height >= 760;
+  return (
+    <Button
+      large
+      testID={`timer-${name}`}
+      {...button}
+      onPress={() => void command(name)}
+      style={[narrow ? styles.third : styles.grow, tall && styles.tall]}
+    />
+  );
+});
+
 /** The prompt and the buttons. No button ever moves, so each can be found in the dark. */
 export function Controls({ run }: { readonly run: Run }): ReactElement {
   const { t } = useTranslation();
-  const command = useApp((state) => state.command);
   const canUndo = useCanUndo();
-  const height = useWindowDimensions().height >= 760 ? styles.tall : undefined;
   const { state, stepIndex } = run.position;
   const paused = state === 'paused';
-  const on = (name: Command): { onPress: () => void; large: true } => ({
-    onPress: () => void command(name),
-    large: true,
-  });
-  const tile = { layout: 'tile' as const, style: [styles.grow, height] };
 
   return (
     <Column gap="md">
@@ -37,55 +50,38 @@ export function Controls({ run }: { readonly run: Run }): ReactElement {
         {canUndo && <UndoButton style={styles.third} />}
       </Row>
       <Row>
-        <Button
-          {...on('back')}
-          {...tile}
+        <Control
+          name="back"
+          layout="tile"
           icon={SkipBack}
           label={t('timer.back')}
           spokenLabel={t('timer.backLabel')}
           disabled={stepIndex === 0}
-          testID="timer-back"
         />
-        <Button
-          {...on('restart')}
-          {...tile}
-          icon={RotateCcw}
-          label={t('timer.restart')}
-          testID="timer-restart"
-        />
-        <Button
-          {...on('skip')}
-          {...tile}
-          icon={SkipForward}
-          label={t('timer.skip')}
-          testID="timer-skip"
-        />
+        <Control name="restart" layout="tile" icon={RotateCcw} label={t('timer.restart')} />
+        <Control name="skip" layout="tile" icon={SkipForward} label={t('timer.skip')} />
       </Row>
       <Row>
-        <Button
-          {...on('extend')}
+        <Control
+          name="extend"
+          narrow
           label={t('timer.extend')}
           spokenLabel={t('timer.extendLabel')}
           disabled={state === 'waiting'}
-          testID="timer-extend"
-          style={[styles.third, height]}
         />
         {state === 'waiting' ? (
-          <Button
-            {...on('continue')}
+          <Control
+            name="continue"
             kind="primary"
             label={t('timer.continue', { step: stepAt(run, stepIndex + 1).name })}
-            testID="timer-continue"
-            style={tile.style}
           />
         ) : (
-          <Button
-            {...on(paused ? 'resume' : 'pause')}
+          <Control
+            name={paused ? 'resume' : 'pause'}
             kind={paused ? 'primary' : 'secondary'}
             icon={paused ? Play : Pause}
             label={t(paused ? 'timer.resume' : 'timer.pause')}
             testID="timer-pause"
-            style={tile.style}
           />
         )}
       </Row>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Run } from '../../lib/schema/run';
+import { isActive } from '../../lib/timer/position';
 import { ErrorMessage } from '../app/ErrorMessage';
 import { useApp } from '../app/storeHooks';
 import { space } from '../theme/metrics';
@@ -25,7 +26,7 @@ function RunView({ run }: { readonly run: Run }): ReactElement {
   const crowded = useCrowded();
   return (
     <ControlsLocked value={run.touchLocked}>
-      <TopBar run={run} />
+      <TopBar active={isActive(run)} safelight={run.safelight} locked={run.touchLocked} />
       <Column grow gap="xs" style={styles.body}>
         <Messages run={run} />
         {position.state === 'finished' || position.state === 'abandoned' ? (

@@ -3,12 +3,10 @@ import CircleStop from 'lucide-react-native/icons/circle-stop';
 import LampCeiling from 'lucide-react-native/icons/lamp-ceiling';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Run } from '../../lib/schema/run';
-import { isActive } from '../../lib/timer/position';
 import { useApp, useAppStore } from '../app/storeHooks';
 import { space } from '../theme/metrics';
 import { Button } from '../ui/Button';
@@ -38,13 +36,19 @@ function LockButton({ locked }: { readonly locked: boolean }): ReactElement {
   );
 }
 
-export function TopBar({ run }: { readonly run: Run }): ReactElement {
+interface Props {
+  readonly active: boolean;
+  readonly safelight: boolean;
+  readonly locked: boolean;
+}
+
+/** Its props are plain values, so that a change of step has less to draw. */
+export const TopBar = memo(function TopBar({ active, safelight, locked }: Props): ReactElement {
   const { t } = useTranslation();
   const store = useAppStore();
   const confirm = useConfirm();
   const lightUp = useLightUp();
   const { command, closeRun, setTimerOpen } = store.getState();
-  const active = isActive(run);
 
   const leave = (): void =>
     lightUp(() => {
@@ -53,7 +57,7 @@ export function TopBar({ run }: { readonly run: Run }): ReactElement {
       return command('safelightOff');
     });
   useBackButton(() => {
-    if (!run.touchLocked) leave();
+    if (!locked) leave();
   });
 
   async function abandon(): Promise<void> {
@@ -67,7 +71,7 @@ export function TopBar({ run }: { readonly run: Run }): ReactElement {
     if (!confirmed) return;
     void command('abandon');
     // In safelight the end screen stays, since leaving it lights the room.
-    if (!run.safelight && store.getState().run?.position.state === 'abandoned') void closeRun();
+    if (!safelight && store.getState().run?.position.state === 'abandoned') void closeRun();
   }
 
   return (
@@ -81,12 +85,12 @@ export function TopBar({ run }: { readonly run: Run }): ReactElement {
         testID="nav-back"
       />
       <View style={{ flex: 1 }} />
-      {run.safelight && <LockButton locked={run.touchLocked} />}
+      {safelight && <LockButton locked={locked} />}
       <Button
         {...tile}
         icon={LampCeiling}
-        label={t(run.safelight ? 'safelight.off' : 'safelight.name')}
-        onPress={() => lightUp(() => command(run.safelight ? 'safelightOff' : 'safelightOn'))}
+        label={t(safelight ? 'safelight.off' : 'safelight.name')}
+        onPress={() => lightUp(() => command(safelight ? 'safelightOff' : 'safelightOn'))}
         testID="timer-safelight"
       />
       {active && (
@@ -100,4 +104,4 @@ export function TopBar({ run }: { readonly run: Run }): ReactElement {
       )}
     </Row>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColourName } from '../theme/palettes';
@@ -13,10 +13,14 @@ interface Props {
 }
 
 /** Decoration: the control around it carries the label. */
-export function Icon({ icon: Glyph, tone = 'text', size = 22 }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  tone = 'text',
+  size = 22,
+}: Props): ReactElement {
   return (
     <View aria-hidden>
       <Glyph color={useTheme().colours[tone]} size={size} />
     </View>
   );
-}
+});
