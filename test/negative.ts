@@ -8,7 +8,7 @@ export const spots = { base: { x: 0.04, y: 0.5 }, holder: { x: 0.5, y: 0.015 } }
  * A colour negative under light, as RGB bytes: a black holder, orange base with sprocket holes, and
  * a frame that runs from shadow on the left to highlight on the right, with a red patch top left.
  */
-export function negativePixels(width: number, height: number, grain = 3): Buffer {
+function negativePixels(width: number, height: number, grain = 3): Buffer {
   const data = Buffer.alloc(width * height * 3);
   let seed = 1;
   const noise = () => ((seed = (Math.imul(seed, 1_103_515_245) + 12_345) | 0) / 2 ** 31) * grain;
