@@ -1,4 +1,4 @@
-import { photoFiles, thumbnailPath, type Photo } from '../lib/schema/photo';
+import { photoFiles, withThumbnails, type Photo } from '../lib/schema/photo';
 import type { Files } from '../services/files/types';
 import type { SliceContext } from './types';
 
@@ -69,7 +69,7 @@ export function createPhotosSlice({ set, get, subscribe, services }: SliceContex
       await get().remove('photos', id);
     },
     async discardFiles(paths) {
-      for (const path of paths.flatMap((each) => [each, thumbnailPath(each)])) {
+      for (const path of withThumbnails(paths)) {
         // One that cannot be removed costs space and nothing else.
         await files.remove(path).catch(() => undefined);
       }

@@ -79,11 +79,11 @@ export function createScanSlice(context: SliceContext): ScanSlice {
     return null;
   }
 
-  async function add(source: Source, options: ScanOptions): Promise<Photo | null> {
-    const extension = extensions[pictureKind(await source.read(0, Math.min(12, source.size)))];
+  async function add(bytes: Uint8Array, options: ScanOptions): Promise<Photo | null> {
+    const extension = extensions[pictureKind(bytes)];
     const { id, now: createdAt } = get().stamp();
     const sourcePath = photoPath({ ...options, createdAt }, id, extension);
-    await files.write(sourcePath, [await readAll(source)]);
+    await files.write(sourcePath, [bytes]);
     return commit(
       {
         ...options,
@@ -131,15 +131,16 @@ export function createScanSlice(context: SliceContext): ScanSlice {
   return {
     waitingForGap: false,
     addCapture: (uri, options) =>
-      get().attempt(async () => add(await exchange.captured(uri), options)),
+      get().attempt(async () => add(await readAll(await exchange.captured(uri)), options)),
     addPickedPicture: (options) =>
       get().attempt(async () => {
         const source = await exchange.pick(['image/jpeg', 'image/png', 'image/webp']);
         if (!source) return null;
         const max = limits.pictureMegabytes;
         if (source.size > max * 1e6) throw new Refusal('scan.errors.fileTooLarge', { max });
-        (await loaded()).check(await readAll(source));
-        return add(source, options);
+        const bytes = await readAll(source);
+        (await loaded()).check(bytes);
+        return add(bytes, options);
       }),
     openCapture: (photo) =>
       get().attempt(async () => decode(await files.open(photo.sourcePath)), 'scan.errors.failed'),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { thumbnailPath } from '../lib/schema/photo';
+import { withThumbnails } from '../lib/schema/photo';
 import { readAll } from '../lib/source';
 import type { SliceContext } from './types';
 
@@ -42,10 +42,7 @@ export function createSwitchover({
       );
       const switched = repository.generation() === from + 1;
       if (trusted) {
-        const unused = (switched ? oldFiles : newFiles).flatMap((path) => [
-          path,
-          thumbnailPath(path),
-        ]);
+        const unused = withThumbnails(switched ? oldFiles : newFiles);
         for (const path of unused) await files.remove(path);
         await repository.dropGeneration(switched ? from : from + 1);
       }

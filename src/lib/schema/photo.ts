@@ -76,6 +76,11 @@ export function thumbnailPath(outputPath: string): string {
   return `${outputPath.replace('photos/', 'thumbnails/')}.jpg`;
 }
 
+/** Each path followed by its thumbnail's, for removing them together. */
+export function withThumbnails(paths: readonly string[]): string[] {
+  return paths.flatMap((path) => [path, thumbnailPath(path)]);
+}
+
 export const filmFormatNames: Readonly<Record<Photo['format'], string>> = {
   '135': '135',
   '110': '110',
