@@ -28,9 +28,9 @@ export function createAlertSync({ get, services, i18n }: SliceContext): AlertSyn
     await notifier.prepare({
       pause: t('timer.pause'),
       resume: t('timer.resume'),
-      agitate: t('setup.cues.agitate'),
-      drain: t('setup.cues.drain'),
-      change: t('setup.cues.change'),
+      agitate: t('cues.agitate'),
+      drain: t('cues.drain'),
+      change: t('cues.change'),
       status: t('alerts.statusChannel'),
     });
     labelledIn = language;

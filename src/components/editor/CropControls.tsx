@@ -40,7 +40,7 @@ export function CropControls({
   ): ReactElement => (
     <EditSlider
       editing={editing}
-      label={t(`edit.${name}`)}
+      label={t(`editor.${name}`)}
       min={min}
       value={share * 100}
       apply={(percent) => ({ crop: rect(percent / 100) })}
@@ -48,21 +48,21 @@ export function CropControls({
   );
 
   return (
-    <Section title={t('edit.crop')} gap="sm">
+    <Section title={t('editor.crop')} gap="sm">
       {locked && slider('size', Math.max(w, h), 10, frame)}
       {!locked && slider('width', w, 10, (share) => around(centreOf(crop), share, h))}
       {!locked && slider('height', h, 10, (share) => around(centreOf(crop), w, share))}
       {slider('across', w < 1 ? x / (1 - w) : 0.5, 0, (share) => ({ ...crop, x: share * (1 - w) }))}
       {slider('down', h < 1 ? y / (1 - h) : 0.5, 0, (share) => ({ ...crop, y: share * (1 - h) }))}
       <Toggle
-        label={t('edit.lockRatio')}
+        label={t('editor.lockRatio')}
         value={locked}
         onChange={(on) => {
           setLocked(on);
           if (on) reframe(isWide, shown.format);
         }}
       />
-      <Button label={t('edit.turnFrame')} onPress={() => reframe(!isWide, shown.format)} />
+      <Button label={t('editor.turnFrame')} onPress={() => reframe(!isWide, shown.format)} />
       <FormatChoice
         value={shown.format}
         onChange={(format) => reframe(isWide, format)}

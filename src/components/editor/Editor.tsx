@@ -58,8 +58,8 @@ export function Editor({ photo, capture, ...props }: Props): ReactElement {
   );
   const negative = shown.filmType !== 'slide';
   const guessed = shown.base === null && analysis.auto.guessed;
-  const baseHint = onHolder ? 'edit.holder' : guessed ? 'edit.guessed' : 'edit.tapBase';
-  const hint = isBlank(analysis) && !onHolder ? 'edit.blank' : negative && baseHint;
+  const baseHint = onHolder ? 'editor.holder' : guessed ? 'editor.guessed' : 'editor.tapBase';
+  const hint = isBlank(analysis) && !onHolder ? 'editor.blank' : negative && baseHint;
 
   function tapBase(point: Point): void {
     if (!negative || percent !== null) return;
@@ -87,7 +87,7 @@ export function Editor({ photo, capture, ...props }: Props): ReactElement {
 
   return (
     <Page
-      title={t('edit.title')}
+      title={t('editor.title')}
       action={
         <Button
           kind="primary"
@@ -101,7 +101,7 @@ export function Editor({ photo, capture, ...props }: Props): ReactElement {
         percent !== null && (
           <ProgressBar
             percent={percent}
-            label={waiting ? t('scan.waiting') : t('edit.saving', { percent })}
+            label={waiting ? t('scan.waiting') : t('editor.saving', { percent })}
           />
         )
       }
@@ -127,7 +127,7 @@ export function Editor({ photo, capture, ...props }: Props): ReactElement {
             kind="bare"
             layout="icon"
             icon={Redo2}
-            label={t('edit.redo')}
+            label={t('editor.redo')}
             disabled={!redo}
             onPress={() => redo?.()}
           />
@@ -135,19 +135,19 @@ export function Editor({ photo, capture, ...props }: Props): ReactElement {
             kind="bare"
             layout="icon"
             icon={RotateCw}
-            label={t('edit.rotate')}
+            label={t('editor.rotate')}
             onPress={orient(rotate)}
           />
           <Button
             kind="bare"
             layout="icon"
             icon={Mirror}
-            label={t('edit.mirror')}
+            label={t('editor.mirror')}
             onPress={orient(mirror)}
           />
           <Button
             layout="tile"
-            label={t('edit.autoBase')}
+            label={t('editor.autoBase')}
             disabled={!negative}
             onPress={autoBase}
             testID="editor-auto-base"
@@ -159,7 +159,7 @@ export function Editor({ photo, capture, ...props }: Props): ReactElement {
             <Text
               live
               variant="small"
-              tone={hint === 'edit.tapBase' ? 'muted' : 'accent'}
+              tone={hint === 'editor.tapBase' ? 'muted' : 'accent'}
               testID="editor-hint"
             >
               {t(hint)}

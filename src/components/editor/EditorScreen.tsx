@@ -36,7 +36,7 @@ export function EditorScreen({ route: { params } }: Props): ReactElement {
     return <Editor photo={photo} capture={capture} output={output} />;
   }
   return (
-    <Page title={t('edit.title')}>
+    <Page title={t('editor.title')}>
       {!failed && <EmptyState>{t(waiting ? 'scan.waiting' : 'scan.loading')}</EmptyState>}
     </Page>
   );

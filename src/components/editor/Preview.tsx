@@ -28,7 +28,7 @@ export function Preview({ capture, rendering, width, height, onTap }: Props): Re
     <View
       accessible
       role="img"
-      aria-label={t('edit.preview')}
+      aria-label={t('editor.preview')}
       onStartShouldSetResponder={() => true}
       onResponderRelease={tap}
       testID="editor-preview"

@@ -23,7 +23,7 @@ function Histogram({ analysis, curves }: Omit<Props, 'editing'>): ReactElement {
   const bars = channels.map((channel) => positiveHistogram(analysis, curves, channel, BINS));
   const tallest = Math.max(1, ...bars.flat());
   return (
-    <View accessible role="img" aria-label={t('edit.histogram')} testID="editor-histogram">
+    <View accessible role="img" aria-label={t('editor.histogram')} testID="editor-histogram">
       <Svg width="100%" height={64} viewBox="0 0 310 64" preserveAspectRatio="none">
         {channels.map((channel, index) => (
           <Polyline
@@ -46,19 +46,19 @@ export function ToneControls({ editing, ...histogram }: Props): ReactElement {
   const { edits } = editing.shown;
   return (
     <>
-      <Section title={t('edit.tone')} gap="xs">
+      <Section title={t('editor.tone')} gap="xs">
         <Histogram {...histogram} />
         {(['brightness', 'contrast', 'shadows', 'highlights'] as const).map((name) => (
           <EditSlider
             key={name}
             editing={editing}
-            label={t(`edit.${name}`)}
+            label={t(`editor.${name}`)}
             value={edits[name]}
             apply={(value) => ({ [name]: value })}
           />
         ))}
       </Section>
-      <Section title={t('edit.balance')} gap="xs">
+      <Section title={t('editor.balance')} gap="xs">
         {channels.map((channel) => (
           <EditSlider
             key={channel}

@@ -58,8 +58,8 @@ export function JournalEntryScreen({ route: { params } }: Props): ReactElement {
         }))}
         onChange={pick}
       />
-      <FormText name="film" label={t('editor.film')} />
-      <FormText name="developerName" label={t('editor.developer')} />
+      <FormText name="film" label={t('recipeEditor.film')} />
+      <FormText name="developerName" label={t('recipeEditor.developer')} />
       <FormDate name="date" label={t('journal.date')} />
       <FormTemperature name="actualTempC" label={t('timer.temperature')} />
       <BatchPicker chosen={batch} onChange={(picked) => form.setValue('batch', picked, CHANGED)} />

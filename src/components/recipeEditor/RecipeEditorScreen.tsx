@@ -43,7 +43,7 @@ export function RecipeEditorScreen({
 
   return (
     <FormPage
-      title={t(stored ? 'editor.title' : 'develop.newRecipe')}
+      title={t(stored ? 'recipeEditor.title' : 'develop.newRecipe')}
       form={form}
       save={async (recipe) => (await saveRecipe(recipe)) !== null}
       onSaved={
@@ -56,11 +56,11 @@ export function RecipeEditorScreen({
         stored && { name: record.film, back: 2, remove: () => remove('recipes', record.id) }
       }
     >
-      <FormText name="film" label={t('editor.film')} />
+      <FormText name="film" label={t('recipeEditor.film')} />
       <FormText name="exposureIndex" label={t('recipe.exposureIndex')} inputMode="numeric" />
       {developers.length > 0 && (
         <Picker
-          label={t('editor.fromChemicals')}
+          label={t('recipeEditor.fromChemicals')}
           chosen={developers.find((chemical) => chemical.id === chemicalId)?.name}
           options={developers.map((value) => ({
             value,
@@ -72,14 +72,14 @@ export function RecipeEditorScreen({
       )}
       <FormText
         name="developerName"
-        label={t('editor.developer')}
+        label={t('recipeEditor.developer')}
         onChangeText={() => pick(null)}
       />
       <FormDilution name="dilution" label={t('recipe.dilution')} />
       <FormTemperature name="stdTempC" label={t('recipe.standardTemperature')} />
       <FormText name="compFactor" label={t('recipe.factor')} inputMode="decimal" />
       <Text variant="small" tone="muted">
-        {t('editor.factorHint')}
+        {t('recipeEditor.factorHint')}
       </Text>
       <StepList open={openStep} setOpen={setOpenStep} />
     </FormPage>

@@ -20,7 +20,7 @@ export function StepFields({ index }: { readonly index: number }): ReactElement 
   const seconds = (part: 'initialSec' | 'everySec' | 'forSec'): ReactElement => (
     <FormText
       name={`${path}.agitation.${part}`}
-      label={t(`editor.${part}`)}
+      label={t(`recipeEditor.${part}`)}
       unit={t('input.seconds')}
       inputMode="numeric"
     />
@@ -29,29 +29,29 @@ export function StepFields({ index }: { readonly index: number }): ReactElement 
   /** The name follows the kind until the user writes one. */
   function nameAfter(kind: Step['kind']): void {
     const { name, kind: before } = getValues(path);
-    if (name !== '' && name !== t(`editor.kinds.${before}`)) return;
-    setValue(`${path}.name`, kind === 'other' ? '' : t(`editor.kinds.${kind}`));
+    if (name !== '' && name !== t(`recipeEditor.kinds.${before}`)) return;
+    setValue(`${path}.name`, kind === 'other' ? '' : t(`recipeEditor.kinds.${kind}`));
   }
 
   return (
     <>
       <FormChoice
         name={`${path}.kind`}
-        label={t('editor.kind')}
+        label={t('recipeEditor.kind')}
         values={stepSchema.shape.kind.options}
-        nameOf={(kind) => t(`editor.kinds.${kind}`)}
+        nameOf={(kind) => t(`recipeEditor.kinds.${kind}`)}
         onChange={nameAfter}
       />
       <Text variant="small" tone="muted">
-        {t('editor.kindHint')}
+        {t('recipeEditor.kindHint')}
       </Text>
-      <FormText name={`${path}.name`} label={t('editor.stepName')} />
+      <FormText name={`${path}.name`} label={t('recipeEditor.stepName')} />
       <Column gap="xs">
         <Text aria-hidden variant="small" tone="muted">
-          {t('editor.time')}
+          {t('recipeEditor.time')}
         </Text>
         <DurationInput
-          name={t('editor.time')}
+          name={t('recipeEditor.time')}
           value={field.value}
           onChange={field.onChange}
           invalid={fieldState.invalid}

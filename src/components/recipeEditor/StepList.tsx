@@ -50,7 +50,7 @@ export function StepList({ open, setOpen }: Props): ReactElement {
 
   function add(): void {
     const kind = NEXT_KIND[getValues('steps').at(-1)?.kind ?? 'other'];
-    const name = kind === 'other' ? '' : t(`editor.kinds.${kind}`);
+    const name = kind === 'other' ? '' : t(`recipeEditor.kinds.${kind}`);
     append(stepText(blankStep(stamp().id, kind, name)), { shouldFocus: false });
     setOpen(fields.length);
   }
@@ -74,8 +74,8 @@ export function StepList({ open, setOpen }: Props): ReactElement {
               <ClosedStep
                 key={field.id}
                 index={index}
-                title={t('editor.stepTitle', { number: index + 1, name })}
-                detail={sec === undefined ? t('editor.stepInvalid') : formatDuration(sec)}
+                title={t('recipeEditor.stepTitle', { number: index + 1, name })}
+                detail={sec === undefined ? t('recipeEditor.stepInvalid') : formatDuration(sec)}
                 setOpen={setOpen}
               />
             );
@@ -89,14 +89,14 @@ export function StepList({ open, setOpen }: Props): ReactElement {
                 <Button
                   layout="icon"
                   icon={ArrowUp}
-                  label={t('editor.up')}
+                  label={t('recipeEditor.up')}
                   disabled={index === 0}
                   onPress={() => moveTo(index - 1)}
                 />
                 <Button
                   layout="icon"
                   icon={ArrowDown}
-                  label={t('editor.down')}
+                  label={t('recipeEditor.down')}
                   disabled={index === fields.length - 1}
                   onPress={() => moveTo(index + 1)}
                 />
@@ -104,7 +104,7 @@ export function StepList({ open, setOpen }: Props): ReactElement {
                   layout="icon"
                   kind="danger"
                   icon={Trash}
-                  label={t('editor.deleteStep')}
+                  label={t('recipeEditor.deleteStep')}
                   disabled={fields.length === 1}
                   onPress={drop}
                 />
@@ -115,9 +115,9 @@ export function StepList({ open, setOpen }: Props): ReactElement {
         })}
       </Column>
       {fields.length < limits.steps ? (
-        <Button icon={Plus} label={t('editor.addStep')} onPress={add} />
+        <Button icon={Plus} label={t('recipeEditor.addStep')} onPress={add} />
       ) : (
-        <Text tone="muted">{t('editor.stepLimit', { max: limits.steps })}</Text>
+        <Text tone="muted">{t('recipeEditor.stepLimit', { max: limits.steps })}</Text>
       )}
     </Section>
   );

@@ -15,9 +15,9 @@ export function CueTest(): ReactElement {
   const playCue = useApp((state) => state.playCue);
   const soundOff = useApp((state) => state.soundOff);
   return (
-    <Section title={t('setup.cueTest')}>
+    <Section title={t('during.cueTest')}>
       <Text variant="small" tone="muted">
-        {t('setup.cueTestHint')}
+        {t('during.cueTestHint')}
       </Text>
       <Row gap="sm" style={{ flexWrap: 'wrap', alignItems: 'stretch' }}>
         {cueKinds.map((kind) => (
@@ -26,7 +26,7 @@ export function CueTest(): ReactElement {
             large
             layout="tile"
             icon={Volume2}
-            label={t(`setup.cues.${kind}`)}
+            label={t(`cues.${kind}`)}
             onPress={() => playCue(kind)}
             style={{ flexBasis: '40%', flexGrow: 1 }}
           />

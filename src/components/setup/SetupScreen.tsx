@@ -46,17 +46,17 @@ export function SetupScreen({ route }: StaticScreenProps<{ recipeId: string }>):
         <MixSection {...section} />
         <BatchSection {...section} />
         <TimesSection {...section} onSaved={({ id }) => setRecipeId(id)} />
-        <Section title={t('setup.during')}>
+        <Section title={t('during.title')}>
           <Toggle
-            label={t('setup.wait')}
-            hint={t('setup.waitHint')}
+            label={t('during.wait')}
+            hint={t('during.waitHint')}
             value={settings.waitBetweenSteps}
             onChange={(waitBetweenSteps) => void changeSettings({ waitBetweenSteps })}
             testID="setup-wait"
           />
           <Toggle
-            label={t('setup.safelight')}
-            hint={t('setup.safelightHint')}
+            label={t('during.safelight')}
+            hint={t('during.safelightHint')}
             value={settings.safelight}
             onChange={(safelight) => void changeSettings({ safelight })}
             testID="setup-safelight"

@@ -83,7 +83,7 @@ function stepField(context: FormContext): z.ZodType<Step, StepText> {
       .object({ initialSec: seconds, everySec: seconds, forSec: seconds })
       .refine(({ everySec, forSec }) => everySec > 0 === forSec > 0, {
         path: ['forSec'],
-        message: t('editor.repeatNeedsBoth'),
+        message: t('recipeEditor.repeatNeedsBoth'),
       })
       .transform((agitation) => (agitation.initialSec + agitation.everySec > 0 ? agitation : null)),
   });

@@ -9,7 +9,12 @@ export const common = {
   delete: 'Delete',
   undo: 'Undo',
   openSettings: 'Open settings',
-  tabs: { develop: 'Develop', scan: 'Scan', photos: 'Photos', more: 'More' },
+  tabs: {
+    develop: 'Develop',
+    scan: 'Scan',
+    photos: 'Photos',
+    more: 'More',
+  },
   crash: {
     title: 'The screen could not be drawn',
     body: 'A run in progress keeps its time and its cues.',
@@ -27,28 +32,4 @@ export const errors = {
     'Your saved data could not be opened. Nothing was erased. Close the app and open it again.',
   newerVersion:
     'Your data was saved by a newer version of the app and is untouched. Update the app to use it.',
-};
-
-export const input = {
-  minutes: 'min',
-  seconds: 's',
-  minutesOf: '{{name}}, minutes',
-  secondsOf: '{{name}}, seconds',
-  temperature: {
-    blank: 'Enter the temperature.',
-    notANumber: 'Enter the temperature as a number, such as {{example}}.',
-    outOfRange: 'The temperature must be between {{min}} and {{max}}.',
-  },
-  volume: {
-    blank: 'Enter the volume.',
-    notANumber: 'Enter the volume as a number, such as {{example}}.',
-    outOfRange: 'The volume must be between {{min}} and {{max}}.',
-    ambiguous: 'That could be thousands or decimals. Leave out the comma or point.',
-  },
-  duration: {
-    notWhole: 'Use whole numbers: minutes in the first box, seconds in the second.',
-    secondsTooMany: 'Seconds go up to 59.',
-    outOfRange: 'A step lasts from 0:01 to 99:59.',
-  },
-  wholeNumber: 'Enter a whole number from {{min}} to {{max}}.',
 };

@@ -1,6 +1,7 @@
 import * as alerts from './alerts';
 import * as backup from './backup';
 import * as common from './common';
+import * as forms from './forms';
 import * as library from './library';
 import * as recipe from './recipe';
 import * as scan from './scan';
@@ -11,6 +12,7 @@ export const en = {
   ...alerts,
   ...backup,
   ...common,
+  ...forms,
   ...library,
   ...recipe,
   ...scan,

@@ -69,3 +69,33 @@ export const recipe = {
   },
   minConcentrate: 'Use at least {{amount}} of concentrate per roll.',
 };
+
+export const recipeEditor = {
+  title: 'Edit recipe',
+  film: 'Film',
+  developer: 'Developer',
+  fromChemicals: 'From Chemicals',
+  factorHint: 'Per °C. Use 1.10 if you do not know it, or 1.00 to leave times alone.',
+  stepTitle: '{{number}}. {{name}}',
+  stepName: 'Step name',
+  kind: 'Kind',
+  kindHint: 'Only developer steps follow the temperature.',
+  kinds: {
+    developer: 'Developer',
+    stop: 'Stop bath',
+    fixer: 'Fixer',
+    wash: 'Wash',
+    other: 'Other',
+  },
+  time: 'Time',
+  initialSec: 'Agitate at the start for',
+  everySec: 'Then every',
+  forSec: 'For',
+  repeatNeedsBoth: 'To repeat, fill in both “Then every” and “For”.',
+  stepInvalid: 'Needs correcting',
+  up: 'Move up',
+  down: 'Move down',
+  deleteStep: 'Delete step',
+  addStep: 'Add step',
+  stepLimit: 'A recipe can have up to {{max}} steps.',
+};

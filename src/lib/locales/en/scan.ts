@@ -8,10 +8,17 @@ export const scan = {
   noCamera: 'The camera could not be started. You can still open a picture.',
   format: 'Film format',
   filmType: 'Film type',
-  filmTypes: { colorNeg: 'Colour', bwNeg: 'B&W', slide: 'Slide' },
+  filmTypes: {
+    colorNeg: 'Colour',
+    bwNeg: 'B&W',
+    slide: 'Slide',
+  },
   output: 'Output format',
   exposure: 'Exposure',
-  modes: { auto: 'Auto', manual: 'Manual' },
+  modes: {
+    auto: 'Auto',
+    manual: 'Manual',
+  },
   shutterSpeed: 'Shutter',
   iso: 'ISO',
   focus: 'Focus',
@@ -23,7 +30,11 @@ export const scan = {
   panel: 'Light panel',
   panelColour: 'Colour',
   panelWhite: 'White',
-  channels: { r: 'Red', g: 'Green', b: 'Blue' },
+  channels: {
+    r: 'Red',
+    g: 'Green',
+    b: 'Blue',
+  },
   loading: 'Loading…',
   waiting: 'Waiting for a gap between the timer’s cues…',
   errors: {
@@ -39,7 +50,7 @@ export const scan = {
   },
 };
 
-export const edit = {
+export const editor = {
   title: 'Edit photo',
   preview: 'Preview. Tap clear film base beside the frame.',
   tapBase: 'Tap clear film base beside the frame, or use Auto base.',

@@ -28,14 +28,6 @@ export const setup = {
   saveCopy:
     'Built-in recipes do not change, so a copy with these times at {{standard}} goes into Mine.',
   saved: 'The times are saved in Mine.',
-  during: 'During the run',
-  wait: 'Wait between steps',
-  waitHint: 'The next step starts when you tap, after pouring.',
-  safelight: 'Red safelight',
-  safelightHint: 'Black and red only, at the lowest brightness.',
-  cueTest: 'Cue test',
-  cueTestHint: 'Tap each cue to learn it and to set the volume.',
-  cues: { agitate: 'Agitate', rest: 'Rest', drain: 'Get ready to drain', change: 'Change bath' },
   start: 'Start',
   startWith: 'Start · {{step}} {{time}}',
   blocked: {

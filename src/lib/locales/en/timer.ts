@@ -1,3 +1,20 @@
+export const during = {
+  title: 'During the run',
+  wait: 'Wait between steps',
+  waitHint: 'The next step starts when you tap, after pouring.',
+  safelight: 'Red safelight',
+  safelightHint: 'Black and red only, at the lowest brightness.',
+  cueTest: 'Cue test',
+  cueTestHint: 'Tap each cue to learn it and to set the volume.',
+};
+
+export const cues = {
+  agitate: 'Agitate',
+  rest: 'Rest',
+  drain: 'Get ready to drain',
+  change: 'Change bath',
+};
+
 export const timer = {
   stepOf: 'Step {{number}} of {{total}}',
   next: 'Next: {{step}}',

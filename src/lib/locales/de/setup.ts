@@ -1,0 +1,47 @@
+export const setup = {
+  title: 'Vorbereitung',
+  temperature: 'Entwicklertemperatur',
+  didYouMean: 'Meintest du {{reading}}?',
+  unusual:
+    '{{temperature}} liegt außerhalb von {{min}} bis {{max}}, wo dieses Rezept verlässlich ist.',
+  arithmetic: '{{standardTime}} bei {{standard}} → {{time}} bei {{temperature}}',
+  atStandard: '{{time}} bei {{standard}}, dem Standard des Rezepts',
+  notAdjusted: 'Der Faktor ist {{factor}}, die Zeit wird also nicht an die Temperatur angepasst.',
+  cooler: '× {{factor}} je °C kühler',
+  warmer: '÷ {{factor}} je °C wärmer',
+  uneven:
+    'Unter 5:00 kann die Entwicklung ungleichmäßig werden. Kühle den Entwickler, wenn möglich.',
+  mix: 'Ansatz',
+  volume: 'Dosenvolumen',
+  rolls: 'Filme in der Dose',
+  concentrate: 'Konzentrat',
+  water: 'Wasser',
+  exact: 'Runden ändert die Stärke. Mit einer Spritze genau abmessen:',
+  tooLittle_one:
+    'Zu wenig Konzentrat: {{count}} Film braucht {{needed}}. Setze mindestens {{volume}} an.',
+  tooLittle_other:
+    'Zu wenig Konzentrat: {{count}} Filme brauchen {{needed}}. Setze mindestens {{volume}} an.',
+  times: 'Zeiten',
+  timesHint: 'Gib die Zeiten für {{standard}} an. Nur Entwicklerschritte folgen der Temperatur.',
+  thisRunOnly: 'Geänderte Zeiten gelten nur für diese Entwicklung.',
+  saveTimes: 'Zeiten im Rezept speichern',
+  saveTitle: 'Diese Zeiten speichern?',
+  saveOwn: 'Das Rezept übernimmt sie als Zeiten bei {{standard}}.',
+  saveCopy:
+    'Mitgelieferte Rezepte bleiben unverändert. Eine Kopie mit diesen Zeiten bei {{standard}} kommt zu „Eigene“.',
+  saved: 'Die Zeiten sind unter „Eigene“ gespeichert.',
+  start: 'Start',
+  startWith: 'Start · {{step}} {{time}}',
+  blocked: {
+    temperature: 'Korrigiere zum Starten die Temperatur.',
+    volume: 'Korrigiere zum Starten das Dosenvolumen.',
+    rolls: 'Korrigiere zum Starten die Zahl der Filme.',
+    steps: 'Korrigiere zum Starten die Zeiten.',
+    tooLong: 'Bei dieser Temperatur würde es über {{days}} Tage dauern.',
+  },
+  unusualTitle: 'Bei {{temperature}} starten?',
+  startAnyway: 'Trotzdem starten',
+  replaceTitle: 'Laufende Entwicklung verwerfen?',
+  replaceBody: 'Der Timer für {{film}} läuft noch. Ein neuer Start beendet ihn.',
+  replace: 'Verwerfen und starten',
+};

@@ -1,0 +1,63 @@
+export const chemicals = {
+  title: 'Químicos',
+  empty: 'Aún no hay químicos. Añade uno para usarlo en recetas y llevar la cuenta de sus lotes.',
+  add: 'Añadir químico',
+  edit: 'Editar químico',
+  type: 'Tipo',
+  types: {
+    developer: 'Revelador',
+    stop: 'Baño de paro',
+    fixer: 'Fijador',
+    wetting: 'Humectante',
+    bleach: 'Blanqueador',
+    blix: 'Blix',
+    stabilizer: 'Estabilizador',
+    other: 'Otro',
+  },
+  defaultDilution: 'Dilución habitual',
+  deleteBody_one: 'Se elimina también {{count}} lote. Las recetas y el diario conservan su nombre.',
+  deleteBody_many:
+    'Se eliminan también {{count}} lotes. Las recetas y el diario conservan su nombre.',
+  deleteBody_other:
+    'Se eliminan también {{count}} lotes. Las recetas y el diario conservan su nombre.',
+};
+
+export const batches = {
+  title: 'Lotes',
+  batch: 'Lote',
+  empty: 'Aún no hay lotes. Añade uno cuando mezcles este químico.',
+  add: 'Añadir lote',
+  mixedAt: 'Mezclado el',
+  volume: 'Volumen',
+  capacity: 'Capacidad en carretes (opcional)',
+  rollsUsed: 'Carretes procesados',
+  used: 'Carretes: {{used}}',
+  usedOf: 'Carretes: {{used}} de {{capacity}}',
+  exhausted: 'Agotado',
+  exhaustedWarning: 'Este lote está agotado y puede revelar poco.',
+  overCapacity: 'Con estos carretes se supera la capacidad del lote.',
+};
+
+export const journal = {
+  title: 'Diario',
+  empty: 'Aún no hay entradas. Termina un revelado o añade una aquí.',
+  add: 'Añadir entrada',
+  entry: 'Entrada del diario',
+  date: 'Fecha',
+  rating: 'Valoración',
+  rated: 'Valoración: {{rating}} de 5',
+};
+
+export const settings = {
+  title: 'Ajustes',
+  units: 'Unidades',
+  unitSystems: {
+    metric: 'Métricas',
+    imperial: 'Imperiales',
+  },
+  temperature: 'Temperatura',
+  volume: 'Volumen',
+  language: 'Idioma',
+  languageOffer: 'Esta app también está en {{language}}.',
+  outputFormat: 'Formato de salida predeterminado',
+};

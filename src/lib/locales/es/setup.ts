@@ -1,0 +1,48 @@
+export const setup = {
+  title: 'Preparación',
+  temperature: 'Temperatura del revelador',
+  didYouMean: '¿Querías decir {{reading}}?',
+  unusual: '{{temperature}} queda fuera de {{min}} a {{max}}, donde esta receta es fiable.',
+  arithmetic: '{{standardTime}} a {{standard}} → {{time}} a {{temperature}}',
+  atStandard: '{{time}} a {{standard}}, el estándar de la receta',
+  notAdjusted: 'El factor es {{factor}}, así que el tiempo no se ajusta a la temperatura.',
+  cooler: '× {{factor}} por cada °C menos',
+  warmer: '÷ {{factor}} por cada °C más',
+  uneven: 'Con menos de 5:00, el revelado puede salir desigual. Enfría el revelador si puedes.',
+  mix: 'Mezcla',
+  volume: 'Volumen del tanque',
+  rolls: 'Carretes',
+  concentrate: 'Concentrado',
+  water: 'Agua',
+  exact: 'El redondeo cambia la concentración. Mide con una jeringa:',
+  tooLittle_one:
+    'Falta concentrado: {{count}} carrete necesita {{needed}}. Mezcla al menos {{volume}}.',
+  tooLittle_many:
+    'Falta concentrado: {{count}} carretes necesitan {{needed}}. Mezcla al menos {{volume}}.',
+  tooLittle_other:
+    'Falta concentrado: {{count}} carretes necesitan {{needed}}. Mezcla al menos {{volume}}.',
+  times: 'Tiempos',
+  timesHint:
+    'Escribe los tiempos para {{standard}}. Solo los pasos de revelador siguen la temperatura.',
+  thisRunOnly: 'Los tiempos cambiados valen solo para este revelado.',
+  saveTimes: 'Guardar los tiempos en la receta',
+  saveTitle: '¿Guardar estos tiempos?',
+  saveOwn: 'La receta los conserva como sus tiempos a {{standard}}.',
+  saveCopy:
+    'Las recetas incluidas no cambian, así que se guarda en Mías una copia con estos tiempos a {{standard}}.',
+  saved: 'Los tiempos se han guardado en Mías.',
+  start: 'Iniciar',
+  startWith: 'Iniciar · {{step}} {{time}}',
+  blocked: {
+    temperature: 'Para iniciar, corrige la temperatura.',
+    volume: 'Para iniciar, corrige el volumen del tanque.',
+    rolls: 'Para iniciar, corrige el número de carretes.',
+    steps: 'Para iniciar, corrige los tiempos.',
+    tooLong: 'A esta temperatura tardaría más de {{days}} días.',
+  },
+  unusualTitle: '¿Iniciar a {{temperature}}?',
+  startAnyway: 'Iniciar de todos modos',
+  replaceTitle: '¿Abandonar el revelado en curso?',
+  replaceBody: 'El temporizador de {{film}} sigue en marcha. Iniciar otro lo termina.',
+  replace: 'Abandonar e iniciar',
+};

@@ -1,0 +1,48 @@
+export const setup = {
+  title: 'Préparation',
+  temperature: 'Température du révélateur',
+  didYouMean: 'Vouliez-vous dire {{reading}} ?',
+  unusual: '{{temperature}} sort de la plage de {{min}} à {{max}}, où cette recette est fiable.',
+  arithmetic: '{{standardTime}} à {{standard}} → {{time}} à {{temperature}}',
+  atStandard: '{{time}} à {{standard}}, la référence de la recette',
+  notAdjusted: 'Le facteur est {{factor}} : le temps n’est pas ajusté à la température.',
+  cooler: '× {{factor}} par °C en moins',
+  warmer: '÷ {{factor}} par °C en plus',
+  uneven: 'Sous 5:00, le développement peut être inégal. Refroidissez le révélateur si possible.',
+  mix: 'Mélange',
+  volume: 'Volume de la cuve',
+  rolls: 'Films dans la cuve',
+  concentrate: 'Concentré',
+  water: 'Eau',
+  exact: 'L’arrondi change la concentration. Mesurez à la seringue :',
+  tooLittle_one:
+    'Pas assez de concentré : {{count}} film demande {{needed}}. Préparez au moins {{volume}}.',
+  tooLittle_many:
+    'Pas assez de concentré : {{count}} films demandent {{needed}}. Préparez au moins {{volume}}.',
+  tooLittle_other:
+    'Pas assez de concentré : {{count}} films demandent {{needed}}. Préparez au moins {{volume}}.',
+  times: 'Temps',
+  timesHint:
+    'Saisissez les temps pour {{standard}}. Seules les étapes de révélateur suivent la température.',
+  thisRunOnly: 'Les temps modifiés ne valent que pour ce développement.',
+  saveTimes: 'Enregistrer dans la recette',
+  saveTitle: 'Enregistrer ces temps ?',
+  saveOwn: 'La recette les garde comme temps à {{standard}}.',
+  saveCopy:
+    'Les recettes intégrées ne changent pas : une copie avec ces temps à {{standard}} ira dans Mes recettes.',
+  saved: 'Les temps sont enregistrés dans Mes recettes.',
+  start: 'Démarrer',
+  startWith: 'Démarrer · {{step}} {{time}}',
+  blocked: {
+    temperature: 'Pour démarrer, corrigez la température.',
+    volume: 'Pour démarrer, corrigez le volume de la cuve.',
+    rolls: 'Pour démarrer, corrigez le nombre de films.',
+    steps: 'Pour démarrer, corrigez les temps.',
+    tooLong: 'À cette température, il faudrait plus de {{days}} jours.',
+  },
+  unusualTitle: 'Démarrer à {{temperature}} ?',
+  startAnyway: 'Démarrer quand même',
+  replaceTitle: 'Abandonner le développement en cours ?',
+  replaceBody: 'Le minuteur de {{film}} tourne encore. En démarrer un autre y met fin.',
+  replace: 'Abandonner et démarrer',
+};

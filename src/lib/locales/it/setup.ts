@@ -1,0 +1,48 @@
+export const setup = {
+  title: 'Preparazione',
+  temperature: 'Temperatura del rivelatore',
+  didYouMean: 'Intendevi {{reading}}?',
+  unusual:
+    '{{temperature}} è fuori dall’intervallo da {{min}} a {{max}}, in cui la ricetta è affidabile.',
+  arithmetic: '{{standardTime}} a {{standard}} → {{time}} a {{temperature}}',
+  atStandard: '{{time}} a {{standard}}, lo standard della ricetta',
+  notAdjusted: 'Il fattore è {{factor}}, quindi il tempo non segue la temperatura.',
+  cooler: '× {{factor}} per ogni °C in meno',
+  warmer: '÷ {{factor}} per ogni °C in più',
+  uneven: 'Sotto i 5:00 lo sviluppo può risultare irregolare. Se puoi, raffredda il rivelatore.',
+  mix: 'Miscela',
+  volume: 'Volume della tank',
+  rolls: 'Rullini nella tank',
+  concentrate: 'Concentrato',
+  water: 'Acqua',
+  exact: 'Arrotondare cambia la concentrazione. Misura con una siringa:',
+  tooLittle_one:
+    'Concentrato insufficiente: {{count}} rullino richiede {{needed}}. Prepara almeno {{volume}}.',
+  tooLittle_many:
+    'Concentrato insufficiente: {{count}} rullini richiedono {{needed}}. Prepara almeno {{volume}}.',
+  tooLittle_other:
+    'Concentrato insufficiente: {{count}} rullini richiedono {{needed}}. Prepara almeno {{volume}}.',
+  times: 'Tempi',
+  timesHint: 'Indica i tempi per {{standard}}. Solo le fasi di sviluppo seguono la temperatura.',
+  thisRunOnly: 'I tempi modificati valgono solo per questo sviluppo.',
+  saveTimes: 'Salva i tempi nella ricetta',
+  saveTitle: 'Salvare questi tempi?',
+  saveOwn: 'La ricetta li conserva come tempi a {{standard}}.',
+  saveCopy:
+    'Le ricette incluse non cambiano: una copia con questi tempi a {{standard}} andrà in Mie.',
+  saved: 'I tempi sono salvati in Mie.',
+  start: 'Avvia',
+  startWith: 'Avvia · {{step}} {{time}}',
+  blocked: {
+    temperature: 'Per avviare, correggi la temperatura.',
+    volume: 'Per avviare, correggi il volume della tank.',
+    rolls: 'Per avviare, correggi il numero di rullini.',
+    steps: 'Per avviare, correggi i tempi.',
+    tooLong: 'A questa temperatura servirebbero più di {{days}} giorni.',
+  },
+  unusualTitle: 'Avviare a {{temperature}}?',
+  startAnyway: 'Avvia comunque',
+  replaceTitle: 'Abbandonare lo sviluppo in corso?',
+  replaceBody: 'Il timer di {{film}} è ancora attivo. Avviarne un altro lo termina.',
+  replace: 'Abbandona e avvia',
+};

@@ -1,0 +1,50 @@
+export const setup = {
+  title: 'Przygotowanie',
+  temperature: 'Temperatura wywoływacza',
+  didYouMean: 'Czy chodzi o {{reading}}?',
+  unusual:
+    '{{temperature}} wykracza poza zakres od {{min}} do {{max}}, w którym receptura jest pewna.',
+  arithmetic: '{{standardTime}} w {{standard}} → {{time}} w {{temperature}}',
+  atStandard: '{{time}} w {{standard}}, zgodnie z recepturą',
+  notAdjusted: 'Współczynnik wynosi {{factor}}, więc czas nie zależy od temperatury.',
+  cooler: '× {{factor}} za każdy °C mniej',
+  warmer: '÷ {{factor}} za każdy °C więcej',
+  uneven: 'Poniżej 5:00 film może wywołać się nierówno. Jeśli możesz, schłodź wywoływacz.',
+  mix: 'Roztwór',
+  volume: 'Objętość koreksu',
+  rolls: 'Filmy w koreksie',
+  concentrate: 'Koncentrat',
+  water: 'Woda',
+  exact: 'Zaokrąglenie zmienia stężenie. Odmierz strzykawką dokładnie:',
+  tooLittle_one:
+    'Za mało koncentratu: {{count}} film wymaga {{needed}}. Przygotuj co najmniej {{volume}}.',
+  tooLittle_few:
+    'Za mało koncentratu: {{count}} filmy wymagają {{needed}}. Przygotuj co najmniej {{volume}}.',
+  tooLittle_many:
+    'Za mało koncentratu: {{count}} filmów wymaga {{needed}}. Przygotuj co najmniej {{volume}}.',
+  tooLittle_other:
+    'Za mało koncentratu: {{count}} filmu wymaga {{needed}}. Przygotuj co najmniej {{volume}}.',
+  times: 'Czasy',
+  timesHint: 'Podaj czasy dla {{standard}}. Od temperatury zależą tylko etapy wywoływacza.',
+  thisRunOnly: 'Zmienione czasy dotyczą tylko tego wywoływania.',
+  saveTimes: 'Zapisz czasy w recepturze',
+  saveTitle: 'Zapisać te czasy?',
+  saveOwn: 'Receptura zachowa je jako czasy w {{standard}}.',
+  saveCopy:
+    'Wbudowane receptury się nie zmieniają, więc kopia z tymi czasami w {{standard}} trafi do „Moje”.',
+  saved: 'Czasy zapisano w „Moje”.',
+  start: 'Start',
+  startWith: 'Start · {{step}} {{time}}',
+  blocked: {
+    temperature: 'Aby zacząć, popraw temperaturę.',
+    volume: 'Aby zacząć, popraw objętość koreksu.',
+    rolls: 'Aby zacząć, popraw liczbę filmów.',
+    steps: 'Aby zacząć, popraw czasy etapów.',
+    tooLong: 'W tej temperaturze trwałoby to ponad {{days}} dni.',
+  },
+  unusualTitle: 'Zacząć w {{temperature}}?',
+  startAnyway: 'Zacznij mimo to',
+  replaceTitle: 'Przerwać trwające wywoływanie?',
+  replaceBody: 'Minutnik dla {{film}} wciąż działa. Nowy start go zakończy.',
+  replace: 'Przerwij i zacznij',
+};

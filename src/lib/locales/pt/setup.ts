@@ -1,0 +1,48 @@
+export const setup = {
+  title: 'Preparação',
+  temperature: 'Temperatura do revelador',
+  didYouMean: 'Você quis dizer {{reading}}?',
+  unusual:
+    '{{temperature}} está fora da faixa de {{min}} a {{max}}, em que esta receita é confiável.',
+  arithmetic: '{{standardTime}} a {{standard}} → {{time}} a {{temperature}}',
+  atStandard: '{{time}} a {{standard}}, o padrão da receita',
+  notAdjusted: 'O fator é {{factor}}, então o tempo não é ajustado à temperatura.',
+  cooler: '× {{factor}} a cada °C a menos',
+  warmer: '÷ {{factor}} a cada °C a mais',
+  uneven: 'Abaixo de 5:00, a revelação pode sair irregular. Resfrie o revelador, se puder.',
+  mix: 'Mistura',
+  volume: 'Volume do tanque',
+  rolls: 'Rolos no tanque',
+  concentrate: 'Concentrado',
+  water: 'Água',
+  exact: 'Arredondar muda a concentração. Meça com uma seringa:',
+  tooLittle_one:
+    'Pouco concentrado: {{count}} rolo precisa de {{needed}}. Misture pelo menos {{volume}}.',
+  tooLittle_many:
+    'Pouco concentrado: {{count}} rolos precisam de {{needed}}. Misture pelo menos {{volume}}.',
+  tooLittle_other:
+    'Pouco concentrado: {{count}} rolos precisam de {{needed}}. Misture pelo menos {{volume}}.',
+  times: 'Tempos',
+  timesHint: 'Informe os tempos para {{standard}}. Só as etapas de revelador seguem a temperatura.',
+  thisRunOnly: 'Os tempos alterados valem só para esta revelação.',
+  saveTimes: 'Salvar os tempos na receita',
+  saveTitle: 'Salvar estes tempos?',
+  saveOwn: 'A receita passa a tê-los como tempos a {{standard}}.',
+  saveCopy:
+    'As receitas incluídas não mudam, então uma cópia com estes tempos a {{standard}} vai para Minhas.',
+  saved: 'Os tempos foram salvos em Minhas.',
+  start: 'Iniciar',
+  startWith: 'Iniciar · {{step}} {{time}}',
+  blocked: {
+    temperature: 'Para iniciar, corrija a temperatura.',
+    volume: 'Para iniciar, corrija o volume do tanque.',
+    rolls: 'Para iniciar, corrija o número de rolos.',
+    steps: 'Para iniciar, corrija os tempos.',
+    tooLong: 'Nesta temperatura levaria mais de {{days}} dias.',
+  },
+  unusualTitle: 'Iniciar a {{temperature}}?',
+  startAnyway: 'Iniciar mesmo assim',
+  replaceTitle: 'Abandonar a revelação em andamento?',
+  replaceBody: 'O timer de {{film}} ainda está contando. Iniciar outro encerra esse.',
+  replace: 'Abandonar e iniciar',
+};

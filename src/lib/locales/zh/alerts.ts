@@ -1,0 +1,31 @@
+export const alerts = {
+  titles: {
+    agitate: '搅动 · {{step}}',
+    drain: '准备倒出 · {{step}}',
+    change: '更换药液 · {{step}}',
+  },
+  left: '剩余 {{time}}，{{end}} 结束',
+  ends: '{{end}} 结束',
+  paused: '已暂停，剩余 {{time}}',
+  ended: '{{step}}已结束',
+  waiting: '更换药液后，打开应用开始{{step}}。',
+  openApp: '请立即打开应用，否则提示将停止。',
+  statusChannel: '剩余时间',
+  test: '发送测试通知',
+  testSent: '请现在锁屏。通知将在轻点 {{seconds}} 秒后到达，音量可能不同。',
+  testTitle: '测试通知',
+  testBody: '锁屏时的提示音就是这样。',
+  readiness: {
+    ready: '后台通知已就绪。',
+    refused: '通知或其声音已关闭，锁屏时不会有提示。',
+    inexact: '精确闹钟已关闭，锁屏时提示可能延迟数分钟。',
+    failed: '无法设置后台通知。请保持应用打开。',
+    tabOnly: '在浏览器中，须让此标签页保持打开并位于前台，才有提示。',
+  },
+  banner: {
+    refused: '后台通知已关闭。打开设置',
+    inexact: '精确闹钟已关闭。打开设置',
+    failed: '通知失败，请保持应用打开。',
+    tabOnly: '请保持此标签页打开。',
+  },
+};

@@ -1,0 +1,31 @@
+export const common = {
+  appName: 'Film Development Assistant',
+  back: '返回',
+  cancel: '取消',
+  dismiss: '关闭',
+  done: '完成',
+  save: '保存',
+  edit: '编辑',
+  delete: '删除',
+  undo: '撤销',
+  openSettings: '打开设置',
+  tabs: {
+    develop: '冲洗',
+    scan: '扫描',
+    photos: '照片',
+    more: '更多',
+  },
+  crash: {
+    title: '无法显示此页面',
+    body: '进行中的冲洗会继续计时和提示。',
+    retry: '重试',
+  },
+};
+
+export const errors = {
+  saveFailed: '无法保存。请释放存储空间后重试。',
+  runSaveFailed: '无法保存本次冲洗。请保持应用打开。',
+  unreadable_other: '有 {{count}} 项已保存的内容无法读取，已另行保留，未被删除。',
+  storageFailed: '无法打开已保存的数据。没有删除任何内容。请关闭应用后重新打开。',
+  newerVersion: '数据由更新版本的应用保存，未作改动。请更新应用后使用。',
+};
