@@ -1,9 +1,14 @@
+// Lets this file import the app's TypeScript.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 import {
   withEntitlementsPlist,
   withGradleProperties,
   type ConfigPlugin,
 } from 'expo/config-plugins';
+
+import { alertKinds } from './src/lib/timer/cueKinds';
 
 const BLACK = '#000000';
 
@@ -81,7 +86,7 @@ const config: ExpoConfig = {
       'expo-notifications',
       {
         icon: './assets/notification-icon.png',
-        sounds: ['agitate', 'drain', 'change'].map((cue) => `./assets/sounds/${cue}.wav`),
+        sounds: alertKinds.map((cue) => `./assets/sounds/${cue}.wav`),
       },
     ],
     // A relaunch in a darkroom is black and dim red from its first frame.
@@ -92,6 +97,10 @@ const config: ExpoConfig = {
     ['expo-status-bar', { hidden: true, style: 'light' }],
     ['expo-navigation-bar', { hidden: true, enforceContrast: false }],
     'expo-image',
+    // The system's picker needs no permission. The camera's text comes from expo-camera.
+    ['expo-image-picker', { photosPermission: false, microphonePermission: false }],
+    // Built with Xcode 27, an app without scenes stops at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {

@@ -4,7 +4,6 @@ import { createElement } from 'react';
 
 import { App } from './src/components/App';
 import { createServices } from './src/services/createServices';
-import { followOtherTabs } from './src/services/otherTabs';
 import { createAppStore } from './src/store/createAppStore';
 
 // The black splash stays until the app knows whether safelight is on.
@@ -12,7 +11,6 @@ void preventAutoHideAsync();
 
 // Outside React, since a notification's button can start the app with no screen at all.
 const store = createAppStore(createServices());
-void store.getState().launch();
-followOtherTabs();
+void store.launch();
 
 registerRootComponent(() => createElement(App, { store }));

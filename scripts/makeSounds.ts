@@ -1,7 +1,7 @@
-/** Writes the four cue sounds to assets/sounds. They differ in count, pitch and direction. */
+/** Writes the cue sounds to assets/sounds. They differ in count, pitch and direction. */
 import { writeFileSync } from 'node:fs';
 
-import type { CueKind } from '../src/lib/timer/cues';
+import type { CueKind } from '../src/lib/timer/cueKinds';
 
 const RATE = 22_050;
 
@@ -23,6 +23,8 @@ const tunes: Record<CueKind, readonly Note[]> = {
       beat === 3 ? 0.35 : 0.19,
     ]),
   ),
+  // A trill, like nothing else here.
+  paused: [0, 1, 2, 3, 4, 5, 6, 7].map((beat) => [beat % 2 === 0 ? 988 : 740, beat * 0.09, 0.09]),
 };
 
 function sample([hz, start, length]: Note, time: number): number {

@@ -24,9 +24,13 @@ function Themed(): ReactElement {
     ? safelightTheme
     : standardTheme;
   const lang = useApp((state) => state.settings.language);
+  const logFailure = useApp((state) => state.logFailure);
   useEffect(() => {
     if (ready) hideSplash();
   }, [ready]);
+  useEffect(() => {
+    if (fontError) logFailure('loading the fonts')(fontError);
+  }, [fontError, logFailure]);
 
   return (
     <ThemeContext value={theme}>
@@ -37,7 +41,7 @@ function Themed(): ReactElement {
         style={{ flex: 1, backgroundColor: theme.colours.ground }}
       >
         {ready && (
-          <CrashBoundary>
+          <CrashBoundary onCrash={logFailure('drawing')}>
             <DialogHost>
               <Screens />
             </DialogHost>

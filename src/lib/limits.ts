@@ -20,6 +20,7 @@ export const limits = {
   pictureMegabytes: 400,
   backupGigabytes: 4,
   backupDataMegabytes: 200,
+  backupRecords: 100_000,
   runDays: 365,
 } as const;
 

@@ -9,3 +9,17 @@ export function createSerialQueue(): SerialQueue {
     return result;
   };
 }
+
+/**
+ * Runs `job` once at a time. It reads what it needs when its turn comes, so a run that is still
+ * waiting serves every caller.
+ */
+export function coalesced<Result>(job: () => Promise<Result>): () => Promise<Result> {
+  const inTurn = createSerialQueue();
+  let waiting: Promise<Result> | null = null;
+  return () =>
+    (waiting ??= inTurn(() => {
+      waiting = null;
+      return job();
+    }));
+}

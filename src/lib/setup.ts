@@ -103,7 +103,8 @@ export function readSetup(recipe: Recipe, draft: SetupDraft, settings: Settings)
         tankMl: tankMl.value,
         rolls: rolls.value,
         batchId: draft.batchId,
-        waitBetweenSteps: settings.waitBetweenSteps,
+        development: { exposureIndex: recipe.exposureIndex, dilution: recipe.dilution },
+        betweenBaths: settings.betweenBaths,
         safelight: settings.safelight,
       },
     };

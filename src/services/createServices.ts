@@ -7,9 +7,12 @@ import { brightness } from './brightness/brightness';
 import { systemClock } from './clock';
 import { createCuePlayer } from './cues/cuePlayer';
 import { readDeviceLocale } from './deviceLocale';
+import { readDeviceName } from './deviceName';
 import { exchange } from './files/exchange';
 import { files } from './files/files';
-import { keepAwake } from './keepAwake';
+import { namingFailures } from './files/namingFailures';
+import { createKeepAwake } from './keepAwake';
+import { followOtherTabs } from './otherTabs';
 import { appPresence } from './presence';
 import { loadImaging } from './scan/loadImaging';
 import { createRepository } from './storage/repository';
@@ -23,9 +26,11 @@ export function createServices(): Services {
     brightness,
     clock: systemClock,
     cues: createCuePlayer(),
+    deviceName: readDeviceName(),
     exchange,
-    files,
-    keepAwake,
+    files: namingFailures(files),
+    followOtherTabs,
+    keepAwake: createKeepAwake(),
     loadImaging,
     locale: readDeviceLocale(),
     newId,

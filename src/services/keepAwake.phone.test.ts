@@ -1,4 +1,4 @@
-import { keepAwake } from './keepAwake';
+import { createKeepAwake } from './keepAwake';
 
 /** As on Android: the window's flag is set only by the first tag to be taken. */
 const mockWindow = { tags: new Set<string>(), staysOn: false };
@@ -14,10 +14,14 @@ jest.mock('expo-keep-awake', () => ({
 }));
 
 test('a re-created window is kept awake again, and let go at the end', async () => {
-  await keepAwake(true);
+  const keepAwake = createKeepAwake();
+  await keepAwake('run', true);
   mockWindow.staysOn = false;
-  await keepAwake(true);
+  await keepAwake('run', true);
   expect(mockWindow.staysOn).toBe(true);
-  await keepAwake(false);
+  await keepAwake('lightPanel', true);
+  await keepAwake('lightPanel', false);
+  expect(mockWindow.staysOn).toBe(true);
+  await keepAwake('run', false);
   expect(mockWindow.staysOn).toBe(false);
 });

@@ -5,6 +5,7 @@ import type { CuePlayer } from './cues/types';
 import type { DeviceLocale } from './deviceLocale';
 import type { Exchange, Files } from './files/types';
 import type { KeepAwake } from './keepAwake';
+import type { OtherTabs } from './otherTabs';
 import type { Presence } from './presence';
 import type { Imaging } from './scan/types';
 import type { Repository } from './storage/repository';
@@ -14,8 +15,10 @@ export interface Services {
   readonly brightness: Brightness;
   readonly clock: Clock;
   readonly cues: CuePlayer;
+  readonly deviceName: string;
   readonly exchange: Exchange;
   readonly files: Files;
+  readonly followOtherTabs: OtherTabs;
   readonly keepAwake: KeepAwake;
   readonly loadImaging: () => Promise<Imaging>;
   readonly locale: DeviceLocale;

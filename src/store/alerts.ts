@@ -1,8 +1,8 @@
 import { readId } from '../lib/alerts/notification';
-import { createSerialQueue } from '../lib/serialQueue';
 import { isActive } from '../lib/timer/position';
 import type { Action, Readiness } from '../services/alerts/types';
-import { createAlertSync } from './alertSync';
+import type { AlertSync } from './parts/alertSync';
+import type { Timer } from './parts/timer';
 import { isSafelightOn } from './safelight';
 import type { SliceContext } from './types';
 
@@ -14,34 +14,23 @@ export interface AlertsSlice {
   readonly alerts: Readiness | 'failed' | null;
   /** When the test alert is due; 0 if none has been sent. */
   readonly testAlertAt: number;
-  /** Starts taking notifications' actions. They wait for the launch themselves. */
-  listenForActions(): void;
-  syncAlerts(): Promise<void>;
-  markAlertsSpent(): void;
   /** Asks for permission if the system still allows asking, but never during a run. */
   askForAlerts(): Promise<void>;
   openAlertSettings(): void;
   sendTestAlert(): Promise<void>;
 }
 
-export function createAlertsSlice(context: SliceContext): AlertsSlice {
-  const { set, get, subscribe, services } = context;
+export function createAlertsSlice(
+  { set, get, subscribe, services, log }: SliceContext,
+  { alerts, timer, launch }: { alerts: AlertSync; timer: Timer; launch: () => Promise<void> },
+): AlertsSlice {
   const { notifier, presence, clock } = services;
-  const sync = createAlertSync(context);
-  const inTurn = createSerialQueue();
-  let waiting: Promise<void> | null = null;
-
-  /** A sync reads the run when its turn comes, so one that is still waiting serves every caller. */
-  const syncAlerts = (): Promise<void> =>
-    (waiting ??= inTurn(async () => {
-      waiting = null;
-      set({ alerts: await sync.run() });
-    }));
+  const syncAlerts = alerts.sync;
 
   async function onAction(action: Action): Promise<void> {
-    await get().launch();
+    await launch();
     if (action.type !== 'wake' && get().run) get().setTimerOpen(true);
-    await ('runId' in action ? get().command(action.type, action.runId) : get().wake());
+    await ('runId' in action ? timer.command(action.type, action.runId) : timer.wake());
   }
 
   /** In front, the app plays the cues itself. */
@@ -54,21 +43,20 @@ export function createAlertsSlice(context: SliceContext): AlertsSlice {
     if (testAlertAt > 0 && run?.id !== before.run?.id) set({ testAlertAt: 0 });
   });
 
+  notifier.listen({ onAction, shouldShow });
+
   return {
     alerts: null,
     testAlertAt: 0,
-    syncAlerts,
-    markAlertsSpent: sync.markSpent,
-    listenForActions: () => notifier.listen({ onAction, shouldShow }),
     async askForAlerts() {
       await syncAlerts();
       if (get().alerts !== 'unasked' || isActive(get().run)) return;
-      await notifier.ask().catch(() => undefined);
+      await notifier.ask().catch(log.failure('asking for alerts'));
       await syncAlerts();
     },
     openAlertSettings() {
       const reason = get().alerts === 'inexact' ? 'inexact' : 'refused';
-      notifier.openSettings(reason).catch(() => get().report('alerts.readiness.failed'));
+      void get().attempt('alerts', () => notifier.openSettings(reason));
     },
     sendTestAlert() {
       set({ testAlertAt: clock.now() + TEST_ALERT_SEC * 1000 });

@@ -171,7 +171,7 @@ test('an unchanged plan writes nothing, and abandoning leaves nothing', async ()
   await phone.lock();
   const writes = system.writes;
   await phone.pass(2000);
-  await phone.use((app) => app.wake());
+  await phone.use((app) => app.command('unlock'));
   expect(system.writes).toBe(writes);
   await phone.open();
   await phone.use((app) => app.command('abandon'));
@@ -179,7 +179,7 @@ test('an unchanged plan writes nothing, and abandoning leaves nothing', async ()
 });
 
 test('a run that waits between steps says so and schedules nothing further', async () => {
-  const phone = await running(plan({ waitBetweenSteps: true }));
+  const phone = await running(plan({ betweenBaths: 'wait' }));
   await phone.lock();
   await phone.pass(3_600_000);
   expect(phone.status()).toMatchObject({ title: 'Developer has ended', buttons: [] });

@@ -5,8 +5,16 @@ import type { Services } from '../services/types';
 import { createAlertsSlice } from './alerts';
 import { createBackupSlice } from './backup';
 import { createCuesSlice } from './cues';
-import { createLaunchSlice } from './launch';
 import { createLibrarySlice } from './library';
+import { createAlertSync } from './parts/alertSync';
+import { createBacklight } from './parts/backlight';
+import { createKeeper } from './parts/keeper';
+import { createLaunch } from './parts/launch';
+import { createLog } from './parts/log';
+import { createPhotoFiles } from './parts/photoFiles';
+import { createRunSaver } from './parts/runSaver';
+import { createSpeaker } from './parts/speaker';
+import { createTimer } from './parts/timer';
 import { createPhotosSlice } from './photos';
 import { createProblemsSlice } from './problems';
 import { createRecipesSlice } from './recipes';
@@ -20,24 +28,35 @@ import type { AppState, AppStore, SliceContext } from './types';
 /** Creating the store reads nothing, sounds nothing and dims nothing; `launch` starts it. */
 export function createAppStore(services: Services): AppStore {
   const i18n = createI18n();
-  const store = createStore<AppState>()((set, get, { subscribe }) => {
-    const context: SliceContext = { set, get, subscribe, services, i18n };
-    return {
-      ...createAlertsSlice(context),
-      ...createBackupSlice(context),
-      ...createCuesSlice(context),
-      ...createLaunchSlice(context),
-      ...createLibrarySlice(context),
-      ...createPhotosSlice(context),
-      ...createProblemsSlice(context),
-      ...createRecipesSlice(context),
-      ...createRecordsSlice(context),
-      ...createRunSlice(context),
-      ...createSafelightSlice(context),
-      ...createScanSlice(context),
-      ...createSettingsSlice(context),
-    };
-  });
-  store.getState().listenForActions();
-  return { ...store, i18n };
+  const { setState: set, ...store } = createStore<AppState>()(() => ({}) as AppState);
+  const { getState: get, subscribe } = store;
+  const log = createLog(services, get);
+  const context: SliceContext = { set, get, subscribe, services, i18n, log };
+
+  const keeper = createKeeper(context);
+  const photoFiles = createPhotoFiles(context, keeper);
+  const saver = createRunSaver(context, keeper);
+  const alerts = createAlertSync(context);
+  const speaker = createSpeaker(context);
+  const timer = createTimer(context, { saver, alerts, speaker });
+  const backlight = createBacklight(context);
+  const launch = createLaunch(context, { keeper, saver, timer, backlight });
+
+  // Filled in without `set`, since subscribers expect a whole state before each change.
+  Object.assign(get(), {
+    ready: false,
+    ...createAlertsSlice(context, { alerts, timer, launch }),
+    ...createBackupSlice(context, { keeper, saver }),
+    ...createCuesSlice(speaker),
+    ...createLibrarySlice(context, { keeper, launch }),
+    ...createPhotosSlice(context, photoFiles),
+    ...createProblemsSlice(context),
+    ...createRecipesSlice(context),
+    ...createRecordsSlice(context, keeper),
+    ...createRunSlice(context, timer),
+    ...createSafelightSlice(context),
+    ...createScanSlice(context, photoFiles),
+    ...createSettingsSlice(context, keeper),
+  } satisfies AppState);
+  return { ...store, i18n, launch };
 }

@@ -1,5 +1,6 @@
-import { photoFiles, withThumbnails, type Photo } from '../lib/schema/photo';
+import type { Photo } from '../lib/schema/photo';
 import type { Files } from '../services/files/types';
+import type { PhotoFiles } from './parts/photoFiles';
 import type { SliceContext } from './types';
 
 const UNDO_DELETE_MS = 5000;
@@ -11,75 +12,49 @@ export interface PhotosSlice {
   readonly justDeleted: readonly string[];
   deletePhotos(ids: readonly string[]): Promise<void>;
   undoDelete(): Promise<void>;
-  /** Removes a photo and its files for good. */
-  purgePhoto(id: string): Promise<void>;
-  /** Removes files that no record names, with their thumbnails. */
-  discardFiles(paths: readonly string[]): Promise<void>;
   /** Sends the positives out of the app. Resolves to true if the app should say that it is done. */
   sendPhotos(way: Way, photos: readonly Photo[]): Promise<boolean>;
   readonly fileAddress: Files['address'];
 }
 
-export function createPhotosSlice({ set, get, subscribe, services }: SliceContext): PhotosSlice {
+export function createPhotosSlice(context: SliceContext, photoFiles: PhotoFiles): PhotosSlice {
+  const { set, get, subscribe, services, log } = context;
   const { files, exchange, clock } = services;
-  const find = (id: string): Photo | undefined =>
-    get().library.photos.find((photo) => photo.id === id);
+  const withIds = (ids: readonly string[]): Photo[] =>
+    get().library.photos.filter(({ id }) => ids.includes(id));
+  const purgeDeleted = (photos: readonly Photo[]): Promise<void> =>
+    photoFiles.purge(photos.filter(({ deletedAt }) => deletedAt));
   let keep: (() => void) | undefined;
 
-  async function mark(ids: readonly string[], deletedAt: string | null): Promise<void> {
-    for (const id of ids) {
-      const photo = find(id);
-      if (photo && !(await get().save('photos', { ...photo, deletedAt }))) return;
-    }
-  }
-
-  async function purgeDeleted(ids: readonly string[]): Promise<void> {
-    for (const id of ids) if (find(id)?.deletedAt) await get().purgePhoto(id);
-  }
-
-  subscribe(({ libraryLoaded, library }, before) => {
-    if (libraryLoaded && !before.libraryLoaded)
-      void purgeDeleted(library.photos.flatMap(({ id, deletedAt }) => (deletedAt ? [id] : [])));
+  subscribe(({ libraryWhole, library }, before) => {
+    if (libraryWhole && !before.libraryWhole) void purgeDeleted(library.photos);
   });
 
   return {
     justDeleted: [],
-    fileAddress: (path) => files.address(path).catch(() => null),
-    async deletePhotos(ids) {
-      await mark(ids, get().stamp().now);
-      set({ justDeleted: ids.filter((id) => find(id)?.deletedAt) });
-      const { justDeleted } = get();
+    fileAddress: (path) =>
+      files.address(path).catch((error: unknown) => {
+        log.failure('showing a photo')(error);
+        return null;
+      }),
+    deletePhotos(justDeleted) {
+      set({ justDeleted });
       keep = clock.after(UNDO_DELETE_MS, () => {
         if (get().justDeleted === justDeleted) set({ justDeleted: [] });
-        void purgeDeleted(justDeleted);
+        void purgeDeleted(withIds(justDeleted));
       });
+      return photoFiles.mark(withIds(justDeleted), get().stamp().now);
     },
-    async undoDelete() {
+    undoDelete() {
       keep?.();
-      await mark(get().justDeleted, null);
-      // Any that could not be brought back stay on offer.
-      set({ justDeleted: get().justDeleted.filter((id) => find(id)?.deletedAt) });
-    },
-    async purgePhoto(id) {
-      const photo = find(id);
-      if (!photo) return;
-      // Marked first and removed last, so that a kill partway is finished at the next launch.
-      if (!photo.deletedAt) await mark([id], get().stamp().now);
-      await get().discardFiles(photoFiles(photo));
-      await get().remove('photos', id);
-    },
-    async discardFiles(paths) {
-      for (const path of withThumbnails(paths)) {
-        // One that cannot be removed costs space and nothing else.
-        await files.remove(path).catch(() => undefined);
-      }
+      const photos = withIds(get().justDeleted);
+      set({ justDeleted: [] });
+      return photoFiles.mark(photos, null);
     },
     async sendPhotos(way, photos) {
       const paths = photos.map(({ output, sourcePath }) => output?.path ?? sourcePath);
-      return (
-        (await get().attempt<boolean | void>(() => exchange[way](paths), 'photos.sendFailed')) ===
-        true
-      );
+      const send = (): Promise<boolean | void> => exchange[way](paths);
+      return (await get().attempt('photos', send, 'photos.sendFailed')) === true;
     },
   };
 }

@@ -1,58 +1,84 @@
 import type { ParseKeys } from 'i18next';
 
-import { Refusal } from '../lib/refusal';
-import type { Loaded } from '../services/storage/guardedStore';
+import { Refusal, type Values } from '../lib/refusal';
 import type { SliceContext } from './types';
+
+/** What the app was doing. A success clears only an error of its own topic. */
+export type Topic =
+  | 'launch'
+  | 'library'
+  | 'recovery'
+  | 'run'
+  | 'records'
+  | 'settings'
+  | 'alerts'
+  | 'backup'
+  | 'diagnostics'
+  | 'scan'
+  | 'convert'
+  | 'photos';
 
 /** Kept as a key, so that it follows a change of language. */
 interface Problem {
+  readonly topic: Topic;
   readonly key: ParseKeys;
-  readonly values?: Readonly<Record<string, string | number>>;
+  readonly values?: Values;
 }
 
 export interface ProblemsSlice {
   /** The error on screen. */
   readonly problem: Problem | null;
-  report(key: ParseKeys, values?: Problem['values']): void;
-  dismissProblem(): void;
-  /** Awaits a write and says whether it succeeded. A failure is reported; a success clears that. */
-  reportWrite(write: Promise<unknown>, key?: ParseKeys): Promise<boolean>;
-  /** Does some work. If it fails, reports its cause, or else `key`, and resolves to null. */
-  attempt<Value>(work: () => Promise<Value>, key?: ParseKeys): Promise<Value | null>;
-  /** Awaits a read, and reports what it could not read. Null if the read failed altogether. */
-  reportRead<Value>(read: Promise<Loaded<Value>>): Promise<Loaded<Value> | null>;
+  /** Shows a `Refusal` in its own words. Anything else gets `otherwise`, or is called unexpected. */
+  report(topic: Topic, error: unknown, otherwise?: ParseKeys): void;
+  /** Given a topic, leaves the errors of all others. */
+  dismissProblem(topic?: Topic): void;
+  /** Does some work. If it fails, logs and reports the cause, and resolves to null. */
+  attempt<Value>(
+    topic: Topic,
+    work: () => Promise<Value>,
+    otherwise?: ParseKeys,
+  ): Promise<Value | null>;
+  /** Gives a handler for a failure that the user need not hear of. `doing` is never user's text. */
+  logFailure(doing: string): (error: unknown) => void;
+  /** The only way for the log to leave the device. */
+  shareDiagnostics(): Promise<void>;
 }
 
-export function createProblemsSlice({ set, get }: SliceContext): ProblemsSlice {
-  let setAside = 0;
+const DIAGNOSTICS = 'exports/film-diagnostics.txt';
+
+export function createProblemsSlice({ set, get, services, log }: SliceContext): ProblemsSlice {
   return {
     problem: null,
-    report: (key, values) => set({ problem: { key, values } }),
-    dismissProblem: () => set({ problem: null }),
-    async attempt(work, key = 'errors.saveFailed') {
+    logFailure: log.failure,
+    report(topic, error, otherwise = 'errors.unexpected') {
+      const { key, values } = error instanceof Refusal ? error : { key: otherwise, values: {} };
+      set({ problem: { topic, key, values } });
+    },
+    dismissProblem(topic) {
+      const { problem } = get();
+      if (problem && (!topic || topic === problem.topic)) set({ problem: null });
+    },
+    async attempt(topic, work, otherwise) {
+      const earlier = get().problem;
       try {
-        return await work();
+        const value = await work();
+        if (get().problem === earlier) get().dismissProblem(topic);
+        return value;
       } catch (error) {
-        if (error instanceof Refusal) get().report(error.key, error.values);
-        else get().report(key);
+        log.failure(topic)(error);
+        get().report(topic, error, otherwise);
         return null;
       }
     },
-    async reportWrite(write, key = 'errors.saveFailed') {
-      const written = await get().attempt(() => write.then(() => true), key);
-      if (written && get().problem?.key === key) get().dismissProblem();
-      return written ?? false;
-    },
-    async reportRead(read) {
-      try {
-        const loaded = await read;
-        setAside += loaded.unreadable;
-        if (loaded.unreadable > 0) get().report('errors.unreadable', { count: setAside });
-        return loaded;
-      } catch {
-        if (get().problem?.key !== 'errors.newerVersion') get().report('errors.storageFailed');
-        return null;
-      }
+    async shareDiagnostics() {
+      await get().attempt('diagnostics', async () => {
+        const lines = [
+          `Film Development Assistant on ${services.deviceName}`,
+          ...(await log.lines()),
+        ];
+        await services.files.write(DIAGNOSTICS, [new TextEncoder().encode(lines.join('\n'))]);
+        await services.exchange.share([DIAGNOSTICS]);
+      });
     },
   };
 }

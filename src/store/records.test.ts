@@ -8,6 +8,7 @@ async function withBatch() {
   const app = await launchApp();
   await app.state().save('batches', batch);
   await app.state().beginRun(plan({ batchId: 'batch', rolls: 2 }));
+  await settled();
   return app;
 }
 
@@ -17,7 +18,7 @@ async function rollsUsed({ state }: App) {
   return state().library.batches[0]?.rollsUsed;
 }
 
-test.each([0, 1, 2, 3, 4])(
+test.each([0, 1, 2, 3, 4, 5, 6])(
   'killed after %d writes of finishing, the rolls count once',
   async (writes) => {
     const app = await withBatch();
@@ -51,23 +52,61 @@ test('a run that finishes while its batch is being edited keeps its rolls', asyn
   expect(await rollsUsed(app)).toBe(2);
 });
 
-test.each([0, 1, 2, 3])(
-  'deleting a chemical with room for %d writes leaves no loose ends',
-  async (writes) => {
+test('an edit saved while a finished run is being counted keeps both', async () => {
+  const app = await withBatch();
+  app.clock.run(750_000);
+  await app.state().saveBatch(batch, { ...batch, capacityRolls: 10 });
+  await settled();
+  const again = await app.relaunch();
+  expect([await rollsUsed(again), again.state().library.batches[0]?.capacityRolls]).toEqual([
+    2, 10,
+  ]);
+});
+
+test('on a full disk, Done keeps the error and the rolls, which count after a relaunch', async () => {
+  const app = await withBatch();
+  app.device.storage.full = true;
+  app.clock.run(750_000);
+  await app.state().closeRun();
+  expect(app.state().problem?.key).toBe('errors.rollsNotCounted');
+  expect(await rollsUsed(await app.relaunch())).toBe(2);
+});
+
+test('rolls that could not be counted are counted once there is room, even under the next run', async () => {
+  const app = await withBatch();
+  app.device.storage.full = true;
+  app.clock.run(750_000);
+  await app.state().closeRun();
+  await app.state().beginRun(plan({ batchId: 'batch', rolls: 3 }));
+  app.device.storage.full = false;
+  app.clock.run(30_000);
+  await settled();
+  expect([app.state().problem, await rollsUsed(app)]).toEqual([null, 2]);
+  expect(await rollsUsed(await app.relaunch(750_000))).toBe(5);
+});
+
+test.each([0, 1, 2, 3, 4, 5, 'a full disk'])(
+  'deleting a chemical, cut short by %s, happens wholly or not at all',
+  async (limit) => {
     const app = await launchApp();
     await app.state().save('chemicals', { ...blankChemical('chemical'), name: 'ID-11' });
     await app.state().save('batches', batch);
+    await app.state().save('batches', { ...batch, id: 'second' });
     await app.state().saveRecipe({ ...builtIn('hp5-id11'), chemicalId: 'chemical' });
-    app.device.storage.writesLeft = writes;
-    expect(await app.state().deleteChemical('chemical')).toBe(writes === 3);
+    await settled();
+    Object.assign(
+      app.device.storage,
+      typeof limit === 'number' ? { writesLeft: limit } : { full: true },
+    );
+    await app.state().deleteChemical('chemical');
 
     const again = await app.relaunch();
     await again.state().loadLibrary();
     const { chemicals, batches, recipes } = again.state().library;
-    expect(chemicals).toHaveLength(writes === 3 ? 0 : 1);
-    expect(batches).toHaveLength(writes >= 2 ? 0 : 1);
+    const kept = limit === 0 || limit === 1;
+    expect([chemicals.length, batches.length]).toEqual(kept ? [1, 2] : [0, 0]);
     expect(recipes).toMatchObject([
-      { developerName: 'Ilford ID-11', chemicalId: writes >= 1 ? null : 'chemical' },
+      { developerName: 'Ilford ID-11', chemicalId: kept ? 'chemical' : null },
     ]);
   },
 );

@@ -1,4 +1,7 @@
+import { looseEnds, put, removal } from '../lib/library/changes';
 import type { Batch } from '../lib/schema/chemical';
+import { commitRecords } from './library';
+import type { Keeper } from './parts/keeper';
 import type { SliceContext } from './types';
 
 export interface RecordsSlice {
@@ -10,25 +13,27 @@ export interface RecordsSlice {
   deleteChemical(id: string): Promise<boolean>;
 }
 
-export function createRecordsSlice({ get, services }: SliceContext): RecordsSlice {
+export function createRecordsSlice(context: SliceContext, keeper: Keeper): RecordsSlice {
+  const { get, services, log } = context;
   return {
     stamp: () => ({ id: services.newId(), now: new Date(services.clock.now()).toISOString() }),
-    saveBatch(before, edited) {
-      const { rollsUsed, countedRunId } =
-        get().library.batches.find(({ id }) => id === before.id) ?? before;
-      const total = Math.max(0, edited.rollsUsed + rollsUsed - before.rollsUsed);
-      return get().save('batches', { ...edited, rollsUsed: total, countedRunId });
-    },
-    // The chemical goes last, so a kill partway leaves nothing that points at a missing one.
+    saveBatch: (before, edited) =>
+      commitRecords(context, keeper, ({ library }) => {
+        const { rollsUsed, countedRunIds } =
+          library.batches.find(({ id }) => id === before.id) ?? before;
+        const total = Math.max(0, edited.rollsUsed + rollsUsed - before.rollsUsed);
+        return [put('batches', { ...edited, rollsUsed: total, countedRunIds })];
+      }),
+    // The chemical's removal decides it. If the rest is cut short, the next launch finishes it.
     async deleteChemical(id) {
-      const { library, save, remove } = get();
-      for (const recipe of library.recipes.filter(({ chemicalId }) => chemicalId === id)) {
-        if (!(await save('recipes', { ...recipe, chemicalId: null }))) return false;
-      }
-      for (const batch of library.batches.filter(({ chemicalId }) => chemicalId === id)) {
-        if (!(await remove('batches', batch.id))) return false;
-      }
-      return remove('chemicals', id);
+      const removed = await commitRecords(context, keeper, ({ library }) => [
+        removal('chemicals', id),
+        ...library.batches
+          .filter(({ chemicalId }) => chemicalId === id)
+          .map((batch) => removal('batches', batch.id)),
+      ]);
+      await keeper.owe(looseEnds(get().library)).catch(log.failure('unlinking a chemical'));
+      return removed;
     },
   };
 }

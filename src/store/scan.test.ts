@@ -38,7 +38,7 @@ test('saving again keeps the old file until the new one is stored', async () => 
   const app = await withCapture();
   const first = (await app.state().savePositive(app.photo, app.capture, 'jpeg'))!;
   await settled();
-  app.device.storage.writesLeft = 0;
+  app.device.storage.full = true;
   expect(await app.state().savePositive(first, app.capture, 'png')).toBeNull();
   expect(app.state().problem?.key).toBe('errors.saveFailed');
   expect([app.state().library.photos, app.photoFilesOnDisk()]).toEqual([
@@ -46,7 +46,7 @@ test('saving again keeps the old file until the new one is stored', async () => 
     photoFiles(first),
   ]);
 
-  app.device.storage.writesLeft = Infinity;
+  app.device.storage.full = false;
   const second = (await app.state().savePositive(first, app.capture, 'png'))!;
   expect(app.photoFilesOnDisk()).toEqual(photoFiles(second));
 });

@@ -11,7 +11,8 @@ import type { OutputFormat } from '../lib/schema/settings';
 import { createSerialQueue } from '../lib/serialQueue';
 import { readAll, type Source } from '../lib/source';
 import type { Capture, Imaging } from '../services/scan/types';
-import { createBreathe } from './breathe';
+import { createBreathe } from './parts/breathe';
+import type { PhotoFiles } from './parts/photoFiles';
 import type { SliceContext } from './types';
 
 export type ScanOptions = Pick<Photo, 'format' | 'filmType' | 'rollId' | 'frameNo'>;
@@ -39,10 +40,12 @@ export interface ScanSlice {
   remakeThumbnail(photo: Photo, stillWanted: () => boolean): Promise<unknown>;
   /** The mean brightness inside the frame guide, from 0 to 255. */
   measureLight(uri: string, format: Photo['format']): Promise<number | null>;
+  /** Keeps the screen on until the function that it returns is called. */
+  keepPanelLit(): () => void;
 }
 
-export function createScanSlice(context: SliceContext): ScanSlice {
-  const { set, get, services } = context;
+export function createScanSlice(context: SliceContext, photoFiles: PhotoFiles): ScanSlice {
+  const { set, get, services, log } = context;
   const { files, exchange, newId } = services;
   const breathe = createBreathe(context, (waitingForGap) => set({ waitingForGap }));
   /** One picture at a time, since each may hold hundreds of megabytes. */
@@ -50,9 +53,9 @@ export function createScanSlice(context: SliceContext): ScanSlice {
   let imaging: Promise<Imaging> | undefined;
 
   const loaded = (): Promise<Imaging> =>
-    (imaging ??= services.loadImaging().catch(() => {
+    (imaging ??= services.loadImaging().catch((error: unknown) => {
       imaging = undefined;
-      throw new Refusal('scan.errors.failed');
+      throw new Refusal('scan.errors.failed', undefined, error);
     }));
 
   async function decode(source: Source | null): Promise<Capture> {
@@ -75,7 +78,7 @@ export function createScanSlice(context: SliceContext): ScanSlice {
   /** Stores the record, or takes back the files that were written for it. */
   async function commit(photo: Photo, newFiles: string[]): Promise<Photo | null> {
     if (await get().save('photos', photo)) return photo;
-    await get().discardFiles(newFiles);
+    await photoFiles.discard(newFiles);
     return null;
   }
 
@@ -114,26 +117,31 @@ export function createScanSlice(context: SliceContext): ScanSlice {
     const path = photoPath(photo, newId(), extensions[format]);
     await files.write(path, parts);
     // With no room for the thumbnail, the photo is still saved, and the grid makes one later.
-    await files.write(thumbnailPath(path), [capture.thumbnail(rendering)]).catch(() => undefined);
+    await files
+      .write(thumbnailPath(path), [capture.thumbnail(rendering)])
+      .catch(log.failure('making a thumbnail'));
 
     const stored = get().library.photos.find(({ id }) => id === photo.id);
-    if (!stored)
-      return get()
-        .discardFiles([path])
-        .then(() => null);
+    if (!stored) return photoFiles.discard([path]).then(() => null);
     const bytes = parts.reduce((sum, { length }) => sum + length, 0);
     const output = { path, format, width, height, bytes };
     const saved = await commit({ ...photo, deletedAt: stored.deletedAt, output }, [path]);
-    if (saved && stored.output) await get().discardFiles([stored.output.path]);
+    if (saved && stored.output) await photoFiles.discard([stored.output.path]);
     return saved;
   }
 
   return {
     waitingForGap: false,
+    keepPanelLit() {
+      const hold = (on: boolean): void =>
+        void services.keepAwake('lightPanel', on).catch(log.failure('keeping the screen on'));
+      hold(true);
+      return () => hold(false);
+    },
     addCapture: (uri, options) =>
-      get().attempt(async () => add(await readAll(await exchange.captured(uri)), options)),
+      get().attempt('scan', async () => add(await readAll(await exchange.captured(uri)), options)),
     addPickedPicture: (options) =>
-      get().attempt(async () => {
+      get().attempt('scan', async () => {
         const source = await exchange.pick(['image/jpeg', 'image/png', 'image/webp']);
         if (!source) return null;
         const max = limits.pictureMegabytes;
@@ -143,16 +151,20 @@ export function createScanSlice(context: SliceContext): ScanSlice {
         return add(bytes, options);
       }),
     openCapture: (photo) =>
-      get().attempt(async () => decode(await files.open(photo.sourcePath)), 'scan.errors.failed'),
+      get().attempt(
+        'scan',
+        async () => decode(await files.open(photo.sourcePath)),
+        'scan.errors.failed',
+      ),
     releaseCapture: (capture, dropId) =>
       inTurn(async () => {
         capture?.close();
         const photo = get().library.photos.find(({ id }) => id === dropId);
-        if (photo && !photo.output) await get().purgePhoto(photo.id);
+        if (photo && !photo.output) await photoFiles.purge([photo]);
       }),
-    savePositive: (...args) => get().attempt(() => inTurn(() => savePositive(...args))),
+    savePositive: (...args) => get().attempt('scan', () => inTurn(() => savePositive(...args))),
     convertInTurn: (photo, format) =>
-      get().attempt(() =>
+      get().attempt('convert', () =>
         inTurn(async () => {
           const source = await files.open(photo.sourcePath);
           // The user may have converted or deleted it while it waited.
@@ -172,9 +184,10 @@ export function createScanSlice(context: SliceContext): ScanSlice {
           await withCapture(source, (capture) => capture.thumbnail(renderingFor(capture, photo))),
         ]);
         // The grid shows a blank tile, and opening the photo says what is wrong.
-      }).catch(() => undefined),
+      }).catch(log.failure('making a thumbnail')),
     measureLight: (uri, format) =>
       get().attempt(
+        'scan',
         async () =>
           withCapture(await exchange.captured(uri), ({ pixels }) =>
             mean(histograms(pixels, guideRect(format, pixels)).luma),

@@ -1,5 +1,6 @@
 import { defaultSettings, type Settings } from '../lib/schema/settings';
 import type { DeviceLocale } from '../services/deviceLocale';
+import type { Keeper } from './parts/keeper';
 import type { SliceContext } from './types';
 
 export interface SettingsSlice {
@@ -9,8 +10,8 @@ export interface SettingsSlice {
   changeSettings(change: Partial<Settings>): Promise<boolean>;
 }
 
-export function createSettingsSlice(context: SliceContext): SettingsSlice {
-  const { set, get, subscribe, services, i18n } = context;
+export function createSettingsSlice(context: SliceContext, keeper: Keeper): SettingsSlice {
+  const { get, subscribe, services, i18n } = context;
   subscribe(({ settings }, before) => {
     if (settings.language !== before.settings.language) void i18n.changeLanguage(settings.language);
   });
@@ -18,10 +19,7 @@ export function createSettingsSlice(context: SliceContext): SettingsSlice {
   return {
     settings: defaultSettings,
     deviceLocale: services.locale,
-    changeSettings(change) {
-      const settings = { ...get().settings, ...change };
-      set({ settings });
-      return get().reportWrite(services.repository.write('settings', settings));
-    },
+    changeSettings: async (to) =>
+      (await get().attempt('settings', () => keeper.owe([{ name: 'settings', to }]))) !== null,
   };
 }

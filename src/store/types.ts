@@ -5,8 +5,8 @@ import type { Services } from '../services/types';
 import type { AlertsSlice } from './alerts';
 import type { BackupSlice } from './backup';
 import type { CuesSlice } from './cues';
-import type { LaunchSlice } from './launch';
 import type { LibrarySlice } from './library';
+import type { Log } from './parts/log';
 import type { PhotosSlice } from './photos';
 import type { ProblemsSlice } from './problems';
 import type { RecipesSlice } from './recipes';
@@ -16,10 +16,10 @@ import type { SafelightSlice } from './safelight';
 import type { ScanSlice } from './scan';
 import type { SettingsSlice } from './settings';
 
+/** All that a screen can see and do. The workings are in `parts`, out of its reach. */
 export type AppState = AlertsSlice &
   BackupSlice &
   CuesSlice &
-  LaunchSlice &
   LibrarySlice &
   PhotosSlice &
   ProblemsSlice &
@@ -28,17 +28,23 @@ export type AppState = AlertsSlice &
   RunSlice &
   SafelightSlice &
   ScanSlice &
-  SettingsSlice;
+  SettingsSlice & {
+    /** Whether launching has found out what it can. Until then the screen stays black. */
+    readonly ready: boolean;
+  };
 
-export interface AppStore extends StoreApi<AppState> {
+export interface AppStore extends Omit<StoreApi<AppState>, 'setState'> {
   readonly i18n: i18n;
+  /** Reads what the timer needs, once. The library follows when something asks for it. */
+  launch(): Promise<void>;
 }
 
-/** What each subject's part of the store is built from. */
+/** What each slice and part is built from. */
 export interface SliceContext {
-  readonly set: AppStore['setState'];
-  readonly get: AppStore['getState'];
-  readonly subscribe: AppStore['subscribe'];
+  readonly set: StoreApi<AppState>['setState'];
+  readonly get: StoreApi<AppState>['getState'];
+  readonly subscribe: StoreApi<AppState>['subscribe'];
   readonly services: Services;
   readonly i18n: i18n;
+  readonly log: Log;
 }

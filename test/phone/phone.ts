@@ -31,7 +31,7 @@ export function createPhone(change: Partial<typeof system> = {}) {
     services.device.sounded.push = (cue) => played.push(cue);
     services.device.setInFront(system.inFront);
     store = createAppStore({ ...services, notifier: createNotifier(services.clock) });
-    void store.getState().launch();
+    void store.launch();
   }
 
   /** Lets the app finish its work, and hands it notify-kit's events, starting it if need be. */

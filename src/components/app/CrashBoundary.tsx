@@ -21,16 +21,25 @@ function CrashScreen({ onRetry }: { readonly onRetry: () => void }): ReactElemen
   );
 }
 
+interface Props {
+  readonly onCrash: (error: unknown) => void;
+  readonly children: ReactNode;
+}
+
 interface State {
   readonly crashed: boolean;
 }
 
 /** Shows a fault in the theme's colours. The store is outside it, so the cues go on. */
-export class CrashBoundary extends Component<{ readonly children: ReactNode }, State> {
+export class CrashBoundary extends Component<Props, State> {
   override state: State = { crashed: false };
 
   static getDerivedStateFromError(): State {
     return { crashed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    this.props.onCrash(error);
   }
 
   override render(): ReactNode {

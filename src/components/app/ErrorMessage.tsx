@@ -13,7 +13,7 @@ export function ErrorMessage({ style }: { style?: StyleProp<ViewStyle> }): React
   return (
     problem && (
       <View style={style}>
-        <Notice kind="error" onDismiss={dismiss} testID="error-message">
+        <Notice kind="error" onDismiss={() => dismiss()} testID="error-message">
           {t(problem.key, { ...problem.values })}
         </Notice>
       </View>

@@ -5,6 +5,7 @@ import { AppState, Platform, StyleSheet } from 'react-native';
 import { ScreenStack, ScreenStackItem } from 'react-native-screens';
 
 import { useTheme } from '../theme/ThemeContext';
+import { useApp } from './storeHooks';
 
 interface NavigationBarModule {
   setHidden(hidden: boolean): Promise<void>;
@@ -15,6 +16,7 @@ interface NavigationBarModule {
  * hidden. expo-navigation-bar's own API drops a call that repeats the last one, hence its module.
  */
 function useAndroidBars(hidden: boolean): void {
+  const logFailure = useApp((state) => state.logFailure);
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     const apply = (): void => {
@@ -22,14 +24,14 @@ function useAndroidBars(hidden: boolean): void {
       requireNativeModule<NavigationBarModule>('ExpoNavigationBar')
         .setHidden(hidden)
         // It rejects while there is no window, and the next return tries again.
-        .catch(() => undefined);
+        .catch(logFailure('hiding the navigation bar'));
     };
     apply();
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') apply();
     });
     return () => subscription.remove();
-  }, [hidden]);
+  }, [hidden, logFailure]);
 }
 
 /** iOS asks the newest native screen whether to hide the home indicator, so this is an empty one. */

@@ -7,7 +7,7 @@ export function useModule<Module>(load: () => Promise<Module>): Module | null {
   const store = useAppStore();
   const [module, setModule] = useState<Module | null>(null);
   useEffect(() => {
-    void store.getState().attempt(load, 'scan.errors.failed').then(setModule);
+    void store.getState().attempt('scan', load, 'scan.errors.failed').then(setModule);
   }, [load, store]);
   return module;
 }

@@ -18,9 +18,10 @@ function Banner(): ReactElement | null {
   const shown = useRun((run, now) => {
     if (!isActive(run)) return { title: t('timer.finished'), detail: run.film, time: '' };
     const { kind } = prompt(run, now);
+    const step = stepAt(run, run.position.stepIndex).name;
     return {
-      title: stepAt(run, run.position.stepIndex).name,
-      detail: kind === 'rest' || kind === 'stand' ? run.film : t(`timer.prompts.${kind}`),
+      title: step,
+      detail: kind === 'rest' || kind === 'stand' ? run.film : t(`timer.prompts.${kind}`, { step }),
       time: formatCountdown(countdown(run, now)),
     };
   });

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { channels } from '../../lib/scan/pixels';
+import { useApp } from '../app/storeHooks';
 import { lightColour, WHITE_LIGHT } from '../theme/lightColours';
 import { space } from '../theme/metrics';
 import { Button } from '../ui/Button';
 import { Card, Column, Row } from '../ui/layout';
 import { Slider } from '../ui/Slider';
-
-const TAG = 'light-panel';
 
 /** Makes this device the light under a negative, for another to photograph. */
 export function LightPanelScreen(): ReactElement {
@@ -21,12 +19,8 @@ export function LightPanelScreen(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [light, setLight] = useState(WHITE_LIGHT);
   const [adjusting, setAdjusting] = useState(false);
-  useEffect(() => {
-    const held = activateKeepAwakeAsync(TAG);
-    // A browser may refuse; the panel then stays lit for as long as the device allows.
-    held.catch(() => undefined);
-    return () => void held.then(() => deactivateKeepAwake(TAG)).catch(() => undefined);
-  }, []);
+  const keepPanelLit = useApp((state) => state.keepPanelLit);
+  useEffect(() => keepPanelLit(), [keepPanelLit]);
 
   return (
     <View

@@ -52,7 +52,7 @@ export function Scanner(): ReactElement {
 
   const take = (rough?: boolean): Promise<string | null | undefined> => {
     app.dismissProblem();
-    return app.attempt(async () => camera.current?.take(rough), 'scan.errors.capture');
+    return app.attempt('scan', async () => camera.current?.take(rough), 'scan.errors.capture');
   };
   const shoot = useBusy(async () => {
     const uri = await take();

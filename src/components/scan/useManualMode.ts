@@ -25,7 +25,8 @@ export function useManualMode(): ManualMode {
     module: available ? module : null,
     controls: module && controls,
     setOn(on) {
-      if (on && loadManualCamera) void attempt(loadManualCamera, 'scan.noCamera').then(setModule);
+      if (on && loadManualCamera)
+        void attempt('scan', loadManualCamera, 'scan.noCamera').then(setModule);
       else setModule(null);
     },
     setControls(next) {

@@ -9,6 +9,7 @@ import { BackupSection } from '../backup/BackupSection';
 import { OutputChoice } from '../scan/choices';
 import { Choice } from '../ui/Choice';
 import { Scroll } from '../ui/Scroll';
+import { DiagnosticsSection } from './DiagnosticsSection';
 
 const { shape } = settingsSchema;
 
@@ -58,6 +59,7 @@ export function SettingsScreen(): ReactElement {
           testID="settings-output"
         />
         <BackupSection />
+        <DiagnosticsSection />
       </Scroll>
     </Page>
   );

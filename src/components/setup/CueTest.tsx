@@ -2,7 +2,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { cueKinds } from '../../lib/timer/cues';
+import { cueKinds } from '../../lib/timer/cueKinds';
 import { AlertsReadiness } from '../alerts/AlertsReadiness';
 import { useApp } from '../app/storeHooks';
 import { Button } from '../ui/Button';

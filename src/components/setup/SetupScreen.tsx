@@ -8,12 +8,12 @@ import { Page } from '../app/Page';
 import { useApp, useFormat } from '../app/storeHooks';
 import { RecipeGone } from '../develop/RecipeGone';
 import { useRecipe } from '../develop/recipeHooks';
-import { Column, Section } from '../ui/layout';
+import { Column } from '../ui/layout';
 import { Scroll } from '../ui/Scroll';
 import { Text } from '../ui/Text';
-import { Toggle } from '../ui/Toggle';
 import { BatchSection } from './BatchSection';
 import { CueTest } from './CueTest';
+import { DuringSection } from './DuringSection';
 import { MixSection } from './MixSection';
 import { StartButton } from './StartButton';
 import { TemperatureSection } from './TemperatureSection';
@@ -26,7 +26,6 @@ export function SetupScreen({ route }: StaticScreenProps<{ recipeId: string }>):
   const [recipeId, setRecipeId] = useState(route.params.recipeId);
   const recipe = useRecipe(recipeId);
   const settings = useApp((state) => state.settings);
-  const changeSettings = useApp((state) => state.changeSettings);
   const prepareSound = useApp((state) => state.prepareSound);
   const [draft, setDraft] = useState(emptyDraft);
   useEffect(prepareSound, [prepareSound]);
@@ -46,22 +45,7 @@ export function SetupScreen({ route }: StaticScreenProps<{ recipeId: string }>):
         <MixSection {...section} />
         <BatchSection {...section} />
         <TimesSection {...section} onSaved={({ id }) => setRecipeId(id)} />
-        <Section title={t('during.title')}>
-          <Toggle
-            label={t('during.wait')}
-            hint={t('during.waitHint')}
-            value={settings.waitBetweenSteps}
-            onChange={(waitBetweenSteps) => void changeSettings({ waitBetweenSteps })}
-            testID="setup-wait"
-          />
-          <Toggle
-            label={t('during.safelight')}
-            hint={t('during.safelightHint')}
-            value={settings.safelight}
-            onChange={(safelight) => void changeSettings({ safelight })}
-            testID="setup-safelight"
-          />
-        </Section>
+        <DuringSection />
         <CueTest />
       </Scroll>
     </Page>

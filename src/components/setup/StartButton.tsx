@@ -11,6 +11,7 @@ import { useAppStore, useFormat } from '../app/storeHooks';
 import { Button } from '../ui/Button';
 import type { Question } from '../ui/Dialog';
 import { useConfirm } from '../ui/DialogHost';
+import { Text } from '../ui/Text';
 import { FieldError } from '../ui/TextField';
 import { useBusy } from '../ui/useBusy';
 import type { SectionProps } from './sectionProps';
@@ -59,6 +60,11 @@ export function StartButton({ recipe, setup }: SectionProps): ReactElement {
   return (
     <>
       <FieldError>{problem && t(`setup.blocked.${problem}`, { days: limits.runDays })}</FieldError>
+      {typeof plan?.betweenBaths === 'number' && plan.betweenBaths > 0 && (
+        <Text centred variant="small">
+          {t('during.tapThenPour')}
+        </Text>
+      )}
       <Button
         large
         kind="primary"

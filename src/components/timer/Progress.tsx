@@ -16,7 +16,7 @@ export function Progress({ run }: { readonly run: Run }): ReactElement {
   const end = finishesAt(run);
   const number = run.position.stepIndex + 1;
   const total = run.stepsSnapshot.length;
-  const mayWait = run.waitBetweenSteps && number < total;
+  const mayWait = run.betweenBaths === 'wait' && number < total;
 
   return (
     <Row style={styles.row}>

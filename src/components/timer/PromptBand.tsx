@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDuration } from '../../lib/format';
 import { prompt } from '../../lib/timer/describe';
+import { stepAt } from '../../lib/timer/position';
 import { useRun } from '../app/storeHooks';
 import { space, target } from '../theme/metrics';
 import type { ColourName } from '../theme/palettes';
@@ -18,6 +19,7 @@ const icons = {
   agitate: ArrowDownUp,
   drain: FlaskConical,
   change: FlaskConical,
+  pour: FlaskConical,
   paused: Pause,
   rest: null,
   stand: null,
@@ -37,6 +39,7 @@ export function PromptBand({ narrow }: { readonly narrow: boolean }): ReactEleme
   const { t } = useTranslation();
   const { colours } = useTheme();
   const kind = useRun((run, now) => prompt(run, now).kind) ?? 'stand';
+  const step = useRun((run) => stepAt(run, run.position.stepIndex).name);
   const agitating = kind === 'agitate';
   const pouring = kind === 'drain' || kind === 'change';
   const quietTone = pouring ? 'accent' : kind === 'stand' ? 'muted' : 'text';
@@ -65,7 +68,7 @@ export function PromptBand({ narrow }: { readonly narrow: boolean }): ReactEleme
         numberOfLines={2}
         style={styles.words}
       >
-        {t(`timer.prompts.${kind}`)}
+        {t(`timer.prompts.${kind}`, { step })}
       </Text>
       <Seconds tone={tone} />
     </View>

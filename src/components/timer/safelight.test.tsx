@@ -36,6 +36,9 @@ const withoutElements = (key: string, value: unknown) => (key === '_owner' ? und
 async function redTimer() {
   const app = await renderApp();
   await act(() => app.state().beginRun(plan({ safelight: true })));
+  // The first-use note waits for the opening agitation to end.
+  expect(screen.queryByTestId('dialog-confirm')).toBeNull();
+  await act(async () => app.clock.run(10_000));
   return app;
 }
 
@@ -100,11 +103,11 @@ test('a fault while drawing gives a red screen, and the cues go on', async () =>
   await act(async () => app.clock.run(60_000));
   expect(screen.getByText('The screen could not be drawn')).toBeVisible();
   expect(notRed()).toEqual([]);
-  expect(app.device.sounded).toHaveLength(3);
+  expect(app.device.sounded).toHaveLength(4);
 
   fault.mockRestore();
   fireEvent.press(screen.getByText('Try again'));
-  expect(screen.getByTestId('timer-countdown')).toHaveTextContent('7:30');
+  expect(screen.getByTestId('timer-countdown')).toHaveTextContent('7:20');
 });
 
 test('the system’s bars are hidden in safelight, and only then', async () => {

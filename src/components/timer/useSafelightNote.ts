@@ -1,28 +1,45 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { prompt } from '../../lib/timer/describe';
+import { isActive } from '../../lib/timer/position';
 import { useApp } from '../app/storeHooks';
-import { useTheme } from '../theme/ThemeContext';
 import { useConfirm } from '../ui/DialogHost';
 
-/** The first time that the screen goes red, says what red cannot protect. */
-export function useSafelightNote(): void {
+/** Gives a function that says what red cannot protect, until it is read or `signal` withdraws it. */
+export function useShowSafelightNote(): (signal?: AbortSignal) => Promise<void> {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const changeSettings = useApp((state) => state.changeSettings);
-  const unseen = useApp((state) => state.run !== null && !state.settings.safelightNoteSeen);
-  const due = useTheme().safelight && unseen;
+  return useCallback(
+    async (signal) => {
+      await confirm({
+        title: t('safelight.noteTitle'),
+        body: t('safelight.noteBody'),
+        confirm: t('safelight.understood'),
+        cancel: null,
+        signal,
+      });
+      if (!signal?.aborted) await changeSettings({ safelightNoteSeen: true });
+    },
+    [changeSettings, confirm, t],
+  );
+}
 
-  const show = useEffectEvent(async () => {
-    await confirm({
-      title: t('safelight.noteTitle'),
-      body: t('safelight.noteBody'),
-      confirm: t('safelight.understood'),
-      cancel: null,
-    });
-    await changeSettings({ safelightNoteSeen: true });
-  });
+/** For someone who first goes red on the timer. The note gives way whenever there is work to do. */
+export function useSafelightNote(): void {
+  const show = useShowSafelightNote();
+  const due = useApp(
+    ({ run, now, settings }) =>
+      !!run?.safelight &&
+      !run.touchLocked &&
+      !settings.safelightNoteSeen &&
+      (!isActive(run) || ['rest', 'stand', 'paused'].includes(prompt(run, now).kind)),
+  );
   useEffect(() => {
-    if (due) void show();
-  }, [due]);
+    if (!due) return undefined;
+    const withdrawal = new AbortController();
+    void show(withdrawal.signal);
+    return () => withdrawal.abort();
+  }, [due, show]);
 }

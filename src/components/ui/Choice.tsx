@@ -11,8 +11,8 @@ export interface ChoiceProps<Value> {
   readonly label: string;
   readonly values: readonly Value[];
   readonly nameOf: (value: Value) => string;
-  /** Each option gets this with its value. */
-  readonly testID?: string;
+  /** Each option gets this with its value, or what this gives for its value. */
+  readonly testID?: string | ((value: Value) => string);
   readonly value: Value;
   readonly onChange: (value: Value) => void;
 }
@@ -38,7 +38,7 @@ export function Choice<Value>(props: ChoiceProps<Value>): ReactElement {
               onPress={() => onChange(option)}
               fill={chosen ? 'accentFill' : 'surface'}
               pressedFill={chosen ? 'accentFillPressed' : 'pressed'}
-              testID={testID && `${testID}-${String(option)}`}
+              testID={typeof testID === 'string' ? `${testID}-${String(option)}` : testID?.(option)}
               style={[styles.option, { borderColor: chosen ? colours.accent : colours.outline }]}
             >
               <Text variant="strong" tone={chosen ? 'onAccentFill' : 'text'} centred>

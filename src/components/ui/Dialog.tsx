@@ -17,6 +17,8 @@ export interface Question {
   /** Null for a note with one button. */
   readonly cancel?: string | null;
   readonly destructive?: boolean;
+  /** Withdraws the question once it no longer applies. That counts as no. */
+  readonly signal?: AbortSignal;
 }
 
 interface Props extends Question {

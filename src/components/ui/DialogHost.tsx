@@ -28,12 +28,16 @@ export function DialogHost({ children }: { readonly children: ReactNode }): Reac
   const [asked, setAsked] = useState<Asked | null>(null);
   const confirm = useCallback<Confirm>(
     (question) =>
-      new Promise((resolve) =>
+      new Promise((resolve) => {
+        question.signal?.addEventListener('abort', () => {
+          setAsked((shown) => (shown?.question === question ? null : shown));
+          resolve(false);
+        });
         setAsked((earlier) => {
           earlier?.resolve(false);
           return { question, resolve };
-        }),
-      ),
+        });
+      }),
     [],
   );
   const covered = asked !== null;

@@ -1,7 +1,7 @@
-import type { CueKind } from '../timer/cues';
+import { alertKinds, type AlertKind } from '../timer/cueKinds';
 
 /** `test` is the trial alert in run setup. `status` is silent and only shows the time. */
-type Kind = Exclude<CueKind, 'rest'> | 'test' | 'status';
+type Kind = AlertKind | 'test' | 'status';
 
 export interface Content {
   readonly kind: Kind;
@@ -38,6 +38,6 @@ export interface Identity extends Pick<Content, 'kind' | 'at'> {
 
 /** Null for an id that this app did not make. */
 export function readId(id: string): Identity | null {
-  const match = /^(agitate|drain|change|test|status):(\d+):/.exec(id);
+  const match = new RegExp(`^(${alertKinds.join('|')}|test|status):(\\d+):`).exec(id);
   return match && { id, kind: match[1] as Kind, at: Number(match[2]) };
 }

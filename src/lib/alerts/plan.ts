@@ -1,6 +1,7 @@
 import type { Position, Run } from '../schema/run';
-import { cuesAfter, type Cue } from '../timer/cues';
-import { afterStep, isActive, lengthSec, type Running } from '../timer/position';
+import { hasAlert } from '../timer/cueKinds';
+import { cuesAfter, isStepEnd, type Cue } from '../timer/cues';
+import { afterStep, endsBath, isActive, lengthSec, type Running } from '../timer/position';
 import { identify, type Content, type Notification } from './notification';
 import { alertText, cardText, statusText, type Words } from './wording';
 
@@ -44,12 +45,10 @@ function stepsAhead(run: Run): Running[] {
 
 /** Every step end, then as many of the nearest cues as there is room for. */
 function alerts({ run, now }: Situation, room: number, words: Words): Content[] {
-  const ends = stepsAhead(run).map((step): Cue => ({ kind: 'change', at: step.stepEndsAt, step }));
-  const cues = take(
-    cuesAfter(run, now),
-    room + 1,
-    ({ kind }) => kind === 'agitate' || kind === 'drain',
-  );
+  const ends = stepsAhead(run)
+    .filter(({ pouring, stepIndex }) => !pouring && endsBath(run, stepIndex))
+    .map((step): Cue => ({ kind: 'change', at: step.stepEndsAt, position: step }));
+  const cues = take(cuesAfter(run, now), room + 1, (cue) => hasAlert(cue.kind) && !isStepEnd(cue));
   const wanted = [...ends, ...cues];
   return wanted.slice(0, room).map((cue, index) => ({
     ...alertText(run, cue, words),

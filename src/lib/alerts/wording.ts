@@ -52,10 +52,10 @@ export function cardText(run: Run, step: Running, words: Words): Text {
   return { ...statusText(run, step, step.stepEndsAt, words), body };
 }
 
-export function alertText(run: Run, { kind, at, step }: Cue, words: Words): Text {
-  const position = kind === 'change' ? afterStep(run, step) : step;
+export function alertText(run: Run, { kind, at, position: step }: Cue, words: Words): Text {
+  const position = kind === 'change' && step.state === 'running' ? afterStep(run, step) : step;
   const text = statusText(run, position, at, words);
-  return position.state === 'running' && kind !== 'rest'
+  return position.state === 'running' && kind !== 'rest' && kind !== 'paused'
     ? { ...text, title: words.t(`alerts.titles.${kind}`, { step: text.title }) }
     : text;
 }

@@ -1,15 +1,16 @@
-import { z } from 'zod';
+import { z, ZodError } from 'zod';
 
 import { Refusal } from '../refusal';
 import { photoFiles } from '../schema/photo';
-import { settingsSchema, type Settings } from '../schema/settings';
-import { collectionNames, recordSchemas, SCHEMA_VERSION, type Library } from '../schema/stored';
-
-/** Everything the user has made, apart from the picture files. A backup and the snapshot hold it. */
-export interface UserData {
-  readonly settings: Settings;
-  readonly library: Library;
-}
+import {
+  collectionNames,
+  SCHEMA_VERSION,
+  type CollectionName,
+  type Library,
+  type Stored,
+  type UserData,
+} from '../schema/stored';
+import { upgrade, versionProblem } from '../schema/upgrade';
 
 /** The same data without photos that are waiting to be purged. */
 export function withoutDeleted({ settings, library }: UserData): UserData {
@@ -21,52 +22,78 @@ export function withoutDeleted({ settings, library }: UserData): UserData {
 
 export const filesOf = ({ photos }: Library): string[] => [...new Set(photos.flatMap(photoFiles))];
 
-export function encodeData({ settings, library }: UserData): Uint8Array {
+/** `missingFiles` are those that a photo names and the device no longer had. */
+export function encodeData(
+  { settings, library }: UserData,
+  missingFiles: readonly string[] = [],
+): Uint8Array {
   return new TextEncoder().encode(
-    JSON.stringify({ schemaVersion: SCHEMA_VERSION, settings, ...library }),
+    JSON.stringify({ schemaVersion: SCHEMA_VERSION, settings, ...library, missingFiles }),
   );
 }
 
-const envelopeSchema = z.looseObject({ schemaVersion: z.int().positive() });
+/** A backup's `data.json` or the spare copy, with its records not yet checked. */
+export type Envelope = Readonly<Record<CollectionName | 'missingFiles', readonly unknown[]>> & {
+  readonly schemaVersion: number;
+  readonly settings: unknown;
+};
 
-function readEnvelope(bytes: Uint8Array): z.infer<typeof envelopeSchema> {
+const versionedSchema = z.looseObject({ schemaVersion: z.int() });
+
+function readVersioned(bytes: Uint8Array): z.infer<typeof versionedSchema> {
   try {
-    return envelopeSchema.parse(
+    return versionedSchema.parse(
       JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes)),
     );
-  } catch {
-    throw new Refusal('backup.errors.damaged', { file: 'data.json' });
+  } catch (error) {
+    // No JSON in UTF-8 has a zero byte, and in UTF-16 its opening brace does.
+    const fault = bytes.subarray(0, 4).includes(0) && bytes.includes(0x7b) ? 'notUtf8' : 'damaged';
+    throw new Refusal(`backup.errors.${fault}`, { file: 'data.json' }, error);
   }
 }
 
-/** Checks the version, the JSON and every record. Throws a `Refusal` that names the first fault. */
-export function decodeData(bytes: Uint8Array): UserData {
-  const data = readEnvelope(bytes);
-  if (data.schemaVersion > SCHEMA_VERSION) {
-    throw new Refusal('backup.errors.newer', { version: data.schemaVersion });
-  }
-  function read<Value>(name: string, schema: z.ZodType<Value>): Value {
-    const result = schema.safeParse(data[name], { reportInput: true });
-    if (result.success) return result.data;
-    const { path = [], input } = result.error.issues[0] ?? {};
-    if (/path$/i.test(String(path.at(-1))) && typeof input === 'string') {
-      throw new Refusal('backup.errors.path', { file: input.slice(0, 200) });
+/** Checks the JSON, the version and the outline. Throws a `Refusal` that names the fault. */
+export function readEnvelope(bytes: Uint8Array): Envelope {
+  const data = { missingFiles: [], ...readVersioned(bytes) } as unknown as Envelope &
+    Record<string, unknown>;
+  const problem = versionProblem(data.schemaVersion);
+  if (problem) throw new Refusal(`backup.errors.${problem}`, { version: data.schemaVersion });
+  const place = [...collectionNames, 'missingFiles'].find((name) => !Array.isArray(data[name]));
+  if (place) throw new Refusal('backup.errors.record', { place });
+  return data;
+}
+
+function faultAt(place: readonly PropertyKey[], error: unknown): unknown {
+  if (!(error instanceof ZodError)) return error;
+  const { path = [], input } = error.issues[0] ?? {};
+  return /path$/i.test(String(path.at(-1))) && typeof input === 'string'
+    ? new Refusal('backup.errors.path', { file: input.slice(0, 200) }, error)
+    : new Refusal('backup.errors.record', { place: [...place, ...path].join('.') }, error);
+}
+
+/** Checks every record, and throws a `Refusal` that names the first faulty one. */
+export function readData(envelope: Envelope): UserData {
+  function read<Name extends keyof Stored>(
+    name: Name,
+    value: unknown,
+    ...index: number[]
+  ): Stored[Name] {
+    try {
+      return upgrade(name, value, envelope.schemaVersion);
+    } catch (error) {
+      throw faultAt([name, ...index], error);
     }
-    throw new Refusal('backup.errors.record', { place: [name, ...path].join('.') });
   }
   const collections = collectionNames.map((name) => {
-    const records = z.array<z.ZodType<{ id: string }>>(recordSchemas[name]);
+    const records = envelope[name].map((record, index) => read(name, record, index));
     // Two records under one id would be stored as one.
-    return [
-      name,
-      read(
-        name,
-        records.refine((all) => new Set(all.map(({ id }) => id)).size === all.length),
-      ),
-    ];
+    if (new Set(records.map(({ id }) => id)).size < records.length) {
+      throw new Refusal('backup.errors.record', { place: name });
+    }
+    return [name, records];
   });
   return {
-    settings: read('settings', settingsSchema),
+    settings: read('settings', envelope.settings),
     library: Object.fromEntries(collections) as Library,
   };
 }

@@ -1,6 +1,6 @@
 import type { Batch } from '../schema/chemical';
 import type { JournalEntry } from '../schema/journal';
-import type { Run } from '../schema/run';
+import type { Run, Tally } from '../schema/run';
 import type { Library } from '../schema/stored';
 import { sortedBy } from '../sortedBy';
 
@@ -24,14 +24,27 @@ export function namedBatches({
     });
 }
 
+/** Far more runs than can be waiting at once for storage to take their count. */
+const RUNS_REMEMBERED = 20;
+
+/** What the run means for its batch. Null if it has none. */
+export function tallyOf({ id, batchId, rolls, position }: Run): Tally | null {
+  const finished = position.state === 'finished';
+  return batchId === null ? null : { runId: id, batchId, rolls, finished };
+}
+
 /**
- * The batch with this run's rolls counted if, and only if, the run is finished. Safe to repeat,
- * and it takes the rolls off again when a finish is undone.
+ * The batch with a run's rolls counted if, and only if, the run is finished. Safe to repeat, and
+ * it takes the rolls off again when a finish is undone.
  */
-export function countRolls(batch: Batch, run: Run): Batch {
-  const finished = run.position.state === 'finished';
-  if (finished === (batch.countedRunId === run.id)) return batch;
-  return finished
-    ? { ...batch, rollsUsed: batch.rollsUsed + run.rolls, countedRunId: run.id }
-    : { ...batch, rollsUsed: Math.max(0, batch.rollsUsed - run.rolls), countedRunId: null };
+export function countRolls(batch: Batch, { runId, rolls, finished }: Tally): Batch {
+  const { rollsUsed, countedRunIds } = batch;
+  if (finished === countedRunIds.includes(runId)) return batch;
+  return {
+    ...batch,
+    rollsUsed: Math.max(0, rollsUsed + (finished ? rolls : -rolls)),
+    countedRunIds: finished
+      ? [...countedRunIds, runId].slice(-RUNS_REMEMBERED)
+      : countedRunIds.filter((id) => id !== runId),
+  };
 }

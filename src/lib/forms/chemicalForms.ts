@@ -54,7 +54,7 @@ export function blankBatch(id: string, chemicalId: string, mixedAt: string): Bat
     volumeMl: 1000,
     capacityRolls: null,
     rollsUsed: 0,
-    countedRunId: null,
+    countedRunIds: [],
   };
 }
 

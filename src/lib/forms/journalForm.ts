@@ -13,7 +13,10 @@ import {
   type FormContext,
 } from './fields';
 
-interface JournalText extends Omit<JournalEntry, 'id' | 'runId' | 'date' | 'actualTempC'> {
+interface JournalText extends Omit<
+  JournalEntry,
+  'id' | 'runId' | 'development' | 'date' | 'actualTempC'
+> {
   readonly date: DateText;
   readonly actualTempC: string;
 }
@@ -34,6 +37,7 @@ export function newEntry(
     developerName: run?.developerName ?? '',
     actualTempC: run?.actualTempC ?? 20,
     batch: batches.find((batch) => batch.id === run?.batchId) ?? null,
+    development: run?.development ?? null,
     notes: '',
     rating: null,
   };
@@ -43,7 +47,7 @@ export function journalForm(
   context: FormContext,
   entry: JournalEntry,
 ): Form<JournalText, JournalEntry> {
-  const { id, runId, date, actualTempC, ...rest } = entry;
+  const { id, runId, development, date, actualTempC, ...rest } = entry;
   return {
     text: {
       ...rest,
@@ -61,6 +65,6 @@ export function journalForm(
         rating: z.number().nullable(),
         notes: textField(context, 'notes'),
       })
-      .transform((read) => ({ id, runId, ...read })),
+      .transform((read) => ({ id, runId, development, ...read })),
   };
 }

@@ -17,7 +17,7 @@ import {
   type FormContext,
 } from './fields';
 
-export interface StepText extends Pick<Step, 'id' | 'kind' | 'name'> {
+export interface StepText extends Pick<Step, 'id' | 'kind' | 'name' | 'staysInBath'> {
   readonly durationSec: DurationText;
   readonly agitation: Record<keyof Agitation, string>;
 }
@@ -45,7 +45,7 @@ export function stepText({ durationSec, agitation, ...step }: Step): StepText {
 
 /** A step with no time yet: one that was guessed could be run by mistake. */
 export function blankStep(id: string, kind: Step['kind'], name: string): Step {
-  return { id, kind, name, durationSec: 0, agitation: null };
+  return { id, kind, name, durationSec: 0, agitation: null, staysInBath: false };
 }
 
 export function blankRecipe({ t }: FormContext, id: string, createdAt: string): Recipe {
@@ -74,6 +74,7 @@ function stepField(context: FormContext): z.ZodType<Step, StepText> {
   return z.object({
     id: z.string(),
     kind: stepSchema.shape.kind,
+    staysInBath: z.boolean(),
     name: textField(context, 'required'),
     durationSec: field<DurationText, number>((text) => {
       const { value, problem } = readDuration(text);

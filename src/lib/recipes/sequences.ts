@@ -15,7 +15,7 @@ function step(
   durationSec: number,
   agitation: Agitation | null = null,
 ): BuiltInStep {
-  return { kind, name, durationSec, agitation };
+  return { kind, name, durationSec, agitation, staysInBath: false };
 }
 
 export function ilfordSteps(developerSec: number, fixerSec: number): BuiltInStep[] {

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { dilutionSchema, idSchema, instantSchema, nameSchema, notesSchema } from './fields';
+import {
+  dilutionSchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+  notesSchema,
+  type Older,
+} from './fields';
 
 export const chemicalSchema = z.object({
   id: idSchema,
@@ -18,7 +25,11 @@ export const batchSchema = z.object({
   volumeMl: z.number().positive(),
   capacityRolls: z.int().positive().nullable(),
   rollsUsed: z.int().nonnegative(),
-  /** The latest run whose rolls are in `rollsUsed`. One write sets both, so none counts twice. */
-  countedRunId: idSchema.nullable(),
+  /** The latest runs whose rolls are in `rollsUsed`. One write sets both, so none counts twice. */
+  countedRunIds: z.array(idSchema),
 });
 export type Batch = z.infer<typeof batchSchema>;
+
+export function batchFromV1({ countedRunId, ...old }: Older): Older {
+  return { ...old, countedRunIds: countedRunId ? [countedRunId] : [] };
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { developmentSchema } from './development';
 import {
   idSchema,
   instantSchema,
@@ -7,6 +8,7 @@ import {
   notesSchema,
   optionalNameSchema,
   tempCSchema,
+  type Older,
 } from './fields';
 
 /** It holds its own copy of each name, and so stays readable when a recipe or batch is gone. */
@@ -19,7 +21,13 @@ export const journalEntrySchema = z.object({
   developerName: optionalNameSchema,
   actualTempC: tempCSchema,
   batch: z.object({ id: idSchema, chemicalName: nameSchema, mixedAt: instantSchema }).nullable(),
+  /** Null where it is unknown. */
+  development: developmentSchema.nullable(),
   notes: notesSchema,
   rating: z.int().min(1).max(5).nullable(),
 });
 export type JournalEntry = z.infer<typeof journalEntrySchema>;
+
+export function journalEntryFromV1(old: Older): Older {
+  return { ...old, development: null };
+}

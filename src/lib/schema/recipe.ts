@@ -3,11 +3,13 @@ import { z } from 'zod';
 import { limits } from '../limits';
 import {
   dilutionSchema,
+  eachOlder,
   idSchema,
   instantSchema,
   nameSchema,
   optionalNameSchema,
   tempCSchema,
+  type Older,
 } from './fields';
 
 const agitationSchema = z.object({
@@ -23,8 +25,14 @@ export const stepSchema = z.object({
   name: nameSchema,
   durationSec: z.int().min(limits.stepSec.min).max(limits.stepSec.max),
   agitation: agitationSchema.nullable(),
+  /** The film stays in the previous step's bath, so nothing is drained or poured before it. */
+  staysInBath: z.boolean(),
 });
 export type Step = z.infer<typeof stepSchema>;
+
+export function stepFromV1(old: Older): Older {
+  return { ...old, staysInBath: false };
+}
 
 /** How a developer is mixed or used. Stored as codes, so that the lines follow the language. */
 const adviceSchema = z.enum([
@@ -60,3 +68,7 @@ export const recipeSchema = z.object({
   updatedAt: instantSchema,
 });
 export type Recipe = z.infer<typeof recipeSchema>;
+
+export function recipeFromV1(old: Older): Older {
+  return { ...old, steps: eachOlder(old.steps, stepFromV1) };
+}

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { tankMlSchema } from './fields';
+import {
+  betweenBathsFromV1,
+  betweenBathsSchema,
+  idSchema,
+  tankMlSchema,
+  type Older,
+} from './fields';
 
 export const settingsSchema = z.object({
   unitSystem: z.enum(['metric', 'imperial']),
@@ -10,7 +16,9 @@ export const settingsSchema = z.object({
   languageOffered: z.boolean(),
   outputFormat: z.enum(['jpeg', 'png', 'tiff', 'webp']),
   tankMl: tankMlSchema,
-  waitBetweenSteps: z.boolean(),
+  /** The batch that each recipe was last run with, by the recipe's id. */
+  batchByRecipe: z.record(idSchema, idSchema),
+  betweenBaths: betweenBathsSchema,
   safelight: z.boolean(),
   safelightNoteSeen: z.boolean(),
 });
@@ -27,10 +35,15 @@ export const defaultSettings: Settings = {
   languageOffered: false,
   outputFormat: 'jpeg',
   tankMl: 500,
-  waitBetweenSteps: false,
+  batchByRecipe: {},
+  betweenBaths: 0,
   safelight: false,
   safelightNoteSeen: false,
 };
+
+export function settingsFromV1(old: Older): Older {
+  return { ...betweenBathsFromV1(old), batchByRecipe: {} };
+}
 
 export type OutputFormat = Settings['outputFormat'];
 

@@ -1,57 +1,67 @@
 import type { Position, Run } from '../schema/run';
-import { afterStep } from './position';
+import { afterStep, endsBath, positionsAhead, type Running } from './position';
 
 function shiftPosition(position: Position, ms: number): Position {
-  if (position.state === 'paused') return position;
-  return position.state === 'running'
-    ? { ...position, stepEndsAt: position.stepEndsAt + ms }
-    : { ...position, endedAt: position.endedAt + ms };
+  switch (position.state) {
+    case 'running':
+      return { ...position, stepEndsAt: position.stepEndsAt + ms };
+    case 'paused':
+      return { ...position, pausedAt: position.pausedAt + ms };
+    default:
+      return { ...position, endedAt: position.endedAt + ms };
+  }
 }
 
-/**
- * If the clock reads earlier than `seenAt`, it has been set back: moves every time in the run back
- * with it, so that the step gains nothing.
- */
-export function followClock(run: Run, seenAt: number, now: number): Run {
-  const ms = now - seenAt;
-  if (ms >= 0) return run;
+/** Moves every time in the run along with a clock that was changed, so the step keeps its length. */
+export function followClock(run: Run, ms: number): Run {
+  if (ms === 0) return run;
   return {
     ...run,
     startedAt: run.startedAt + ms,
     movedAt: run.movedAt + ms,
+    turnedAt: run.turnedAt === null ? null : run.turnedAt + ms,
     position: shiftPosition(run.position, ms),
-    history: run.history.map(({ at, from }) => ({ at: at + ms, from: shiftPosition(from, ms) })),
+    history: run.history.map((jump) => ({
+      ...jump,
+      at: jump.at + ms,
+      from: shiftPosition(jump.from, ms),
+    })),
     missed: run.missed && { ...run.missed, endedAt: run.missed.endedAt + ms },
   };
 }
 
 /** The run as it stands at `now`. Returns the same object when no step has ended. */
 export function advance(stored: Run, now: number): Run {
-  const run = followClock(stored, stored.movedAt, now);
+  const run = followClock(stored, Math.min(0, now - stored.movedAt));
   let { position, movedAt } = run;
   while (position.state === 'running' && position.stepEndsAt <= now) {
     movedAt = position.stepEndsAt;
     position = afterStep(run, position);
   }
-  return position === run.position ? run : { ...run, position, movedAt };
+  return position === run.position ? run : { ...run, position, movedAt, turnedAt: movedAt };
 }
 
-/** Advances over time that nobody watched, and notes the steps that ended in it. */
-export function catchUp(before: Run, now: number): Run {
+/** The steps that end a bath by `now`. */
+function bathsEnded(run: Run, now: number): Running[] {
+  const ended: Running[] = [];
+  for (const position of positionsAhead(run)) {
+    if (position.state !== 'running' || position.stepEndsAt > now) break;
+    if (!position.pouring && endsBath(run, position.stepIndex)) ended.push(position);
+  }
+  return ended;
+}
+
+/**
+ * Advances, and keeps the notice of missed steps true. Steps that nobody `watched` end start a
+ * notice, or join one that is still unanswered.
+ */
+export function catchUp(before: Run, now: number, watched: boolean): Run {
   const run = advance(before, now);
-  const left = before.position;
-  if (left.state !== 'running' || left.stepEndsAt > now) return run;
-
-  const { state, stepIndex } = run.position;
-  const lastIndex = state === 'running' ? stepIndex - 1 : stepIndex;
-  const first =
-    run.missed?.shown === false
-      ? run.missed
-      : { stepIndex: left.stepIndex, endedAt: left.stepEndsAt, shown: false };
-  return { ...run, missed: { ...first, lastIndex } };
-}
-
-/** The app is in front: steps missed from now on get a notice of their own. */
-export function markNoticeShown(run: Run): Run {
-  return run.missed?.shown === false ? { ...run, missed: { ...run.missed, shown: true } } : run;
+  const ended = bathsEnded(before, now);
+  const [first, last] = [ended[0], ended.at(-1)];
+  if (!first || !last) return run;
+  if (watched) return { ...run, missed: run.missed && { ...run.missed, carriedOn: true } };
+  const { stepIndex, stepEndsAt: endedAt } = first;
+  const notice = run.missed ?? { stepIndex, endedAt, carriedOn: false };
+  return { ...run, missed: { ...notice, lastIndex: last.stepIndex } };
 }

@@ -1,4 +1,4 @@
-import type { Agitation } from '../schema/recipe';
+import type { Agitation, Step } from '../schema/recipe';
 
 /** A step's last seconds are for draining, so no repeat starts in them. */
 export const DRAIN_SEC = 10;
@@ -35,4 +35,10 @@ export function agitationFrom(
   const nth = continuous ? 1 : Math.max(1, Math.floor((elapsedSec - forSec) / everySec) + 1);
   const next = Math.max(nth, joined + 1);
   return next <= repeats ? ifAhead(next * everySec, endOfRepeat(next)) : null;
+}
+
+/** Whether the step is agitated from its first second to its last. */
+export function isAgitatedThroughout({ agitation, durationSec }: Step): boolean {
+  const first = agitationFrom(agitation, durationSec, 0);
+  return first?.start === 0 && first.end === durationSec;
 }

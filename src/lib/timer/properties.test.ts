@@ -6,8 +6,8 @@ import { runSchema } from '../schema/run';
 import { advance } from './advance';
 import { applyCommand, startRun, type Command, type RunPlan } from './commands';
 import { cuesAfter } from './cues';
-import { countdown, nextChangeAt, prompt } from './describe';
-import { isActive, isTimed, lengthSec } from './position';
+import { countdown, finishesAt, nextChangeAt, prompt } from './describe';
+import { isActive, isPouring, isTimed, lengthSec } from './position';
 
 const T0 = Date.UTC(2027, 2, 28, 0, 59, 30, 123);
 const many = { numRuns: 1000 };
@@ -57,6 +57,10 @@ test('a jump then undo gives the same step, time and pause', () => {
       expect(undone.position).toMatchObject({ state, stepIndex });
       // Overtime goes on being counted, since the film was in the bath all along.
       const at = state === 'waiting' ? now + delay : now;
+      expect([isPouring(undone.position), undone.addedSec]).toEqual([
+        isPouring(run.position),
+        run.addedSec,
+      ]);
       expect(countdown(undone, now + delay)).toEqual(countdown(run, at));
     }),
     many,
@@ -78,12 +82,16 @@ test('whatever the clock is set to, the countdown stays within the step', () => 
   );
 });
 
-test('the banner shows in exactly the seconds that the agitation pattern names', () => {
+test('the banner shows in exactly the seconds that the agitation pattern names, until it says drain', () => {
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 200 }), agitations, (length, agitation) => {
       const run = startRun(plan({ stepsSnapshot: [step('Only', length, agitation)] }), 'run', T0);
       const shown = Array.from({ length }, (_, sec) => prompt(run, T0 + sec * 1000 + 999).kind);
-      expect(shown.map((kind) => kind === 'agitate')).toEqual(agitatedSeconds(agitation, length));
+      const draining = (sec: number) => length > 30 && sec >= length - 10;
+      expect(shown.map((kind) => kind === 'drain')).toEqual(shown.map((_, sec) => draining(sec)));
+      expect(shown.map((kind) => kind === 'agitate')).toEqual(
+        agitatedSeconds(agitation, length).map((agitated, sec) => agitated && !draining(sec)),
+      );
     }),
     many,
   );
@@ -100,6 +108,20 @@ test('nothing changes on screen, and no cue falls due, before the next wake', ()
       expect(cue?.at ?? Infinity).toBeGreaterThanOrEqual(wake);
       expect(countdown(run, wake - 1)).toEqual(countdown(run, now));
       expect(prompt(run, wake - 1)).toEqual(prompt(run, now));
+    }),
+    many,
+  );
+});
+
+test('the finish time is when the last cue sounds, whatever was done before', () => {
+  fc.assert(
+    fc.property(plans, scripts, (runPlan, script) => {
+      const { run, now } = play(runPlan, script);
+      fc.pre(run.position.state === 'running' && run.betweenBaths !== 'wait');
+      expect([...cuesAfter(run, now)].at(-1)).toMatchObject({
+        kind: 'change',
+        at: finishesAt(run),
+      });
     }),
     many,
   );

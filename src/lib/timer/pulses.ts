@@ -1,4 +1,4 @@
-import type { CueKind } from './cues';
+import type { CueKind } from './cueKinds';
 
 interface Pulses {
   readonly count: number;
@@ -12,6 +12,7 @@ export const cuePulses: Readonly<Record<CueKind, Pulses>> = {
   agitate: { count: 2, onMs: 300, offMs: 200 },
   drain: { count: 3, onMs: 100, offMs: 120 },
   change: { count: 4, onMs: 600, offMs: 250 },
+  paused: { count: 6, onMs: 60, offMs: 60 },
 };
 
 /** Milliseconds on, off, on and so forth. */

@@ -10,20 +10,18 @@ import {
 } from 'expo-notifications';
 
 import { readId } from '../../lib/alerts/notification';
+import { alertKinds, type AlertKind } from '../../lib/timer/cueKinds';
 import { vibrationPattern } from '../../lib/timer/pulses';
 import type { Clock } from '../clock';
 import { createStatusCards } from './statusCards';
 import { soundOf, systemAlerts, TOO_SOON_MS } from './systemAlerts';
 import type { Labels, Notifier } from './types';
 
-const CUES = ['agitate', 'drain', 'change'] as const;
-type Cue = (typeof CUES)[number];
-
 /** A channel's sound and vibration are fixed once it exists. To change them, raise the number. */
-const channelOf = (cue: Cue): string => `${cue}-1`;
+const channelOf = (cue: AlertKind): string => `${cue}-1`;
 
 async function createChannels(labels: Labels): Promise<void> {
-  for (const cue of CUES) {
+  for (const cue of alertKinds) {
     await setNotificationChannelAsync(channelOf(cue), {
       name: labels[cue],
       // The highest importance that does not pop up over the screen.
@@ -43,7 +41,7 @@ async function createChannels(labels: Labels): Promise<void> {
 }
 
 async function isAnyCueSilenced(): Promise<boolean> {
-  const cueChannels = CUES.map(channelOf);
+  const cueChannels = alertKinds.map(channelOf);
   return (await getNotificationChannelsAsync()).some(
     ({ id, importance }) => cueChannels.includes(id) && importance < AndroidImportance.DEFAULT,
   );

@@ -14,13 +14,14 @@ import {
 } from 'expo-notifications';
 
 import type { Content } from '../../lib/alerts/notification';
+import type { AlertKind } from '../../lib/timer/cueKinds';
 import type { Action, Listener, Notifier } from './types';
 
 /** An alarm this close may be past by the time the system gets it, and is then refused or dropped. */
 export const TOO_SOON_MS = 100;
 
 /** The cue whose sound an alert plays. */
-export function soundOf(kind: Exclude<Content['kind'], 'status'>): 'agitate' | 'drain' | 'change' {
+export function soundOf(kind: Exclude<Content['kind'], 'status'>): AlertKind {
   return kind === 'test' ? 'change' : kind;
 }
 

@@ -1,6 +1,7 @@
 import type { Held } from '../../lib/alerts/changes';
 import type { Notification } from '../../lib/alerts/notification';
 import type { Abilities } from '../../lib/alerts/plan';
+import type { AlertKind } from '../../lib/timer/cueKinds';
 
 export type Readiness = 'ready' | 'unasked' | 'refused' | 'inexact' | 'tabOnly';
 
@@ -10,9 +11,7 @@ export type Action =
   | { readonly type: 'open' | 'wake' };
 
 /** The names of the buttons and channels, which the system keeps. */
-export type Labels = Readonly<
-  Record<'pause' | 'resume' | 'agitate' | 'drain' | 'change' | 'status', string>
->;
+export type Labels = Readonly<Record<'pause' | 'resume' | AlertKind | 'status', string>>;
 
 export interface Listener {
   /** The process may be stopped as soon as this resolves. */

@@ -84,7 +84,7 @@ test('a later safelight goes back to the level the user has by then', async () =
 
 test('it dims even when storage is full', async () => {
   const app = await launch();
-  app.device.storage.writesLeft = 0;
+  app.device.storage.full = true;
   await app.state().beginRun(plan({ safelight: true }));
   await settled();
   expect(mockScreen.level).toBe(DIM);
@@ -100,4 +100,22 @@ test('a failure to dim is shown, and tried again on the next return', async () =
   app.device.setInFront(true);
   await settled();
   expect([app.state().dimmingFailed, mockScreen.level]).toEqual([false, DIM]);
+});
+
+test.each([
+  ['is stored once there is room', 1000, OWN],
+  ['could never be stored, the screen goes to the middle', 0, ios ? 0.5 : OWN],
+])('if the user’s level %s', async (_, ms, level) => {
+  const app = await launch();
+  app.device.storage.full = true;
+  await app.state().beginRun(plan({ safelight: true }));
+  await settled();
+  app.device.storage.full = false;
+  app.clock.run(ms * 30);
+  await settled();
+  const again = await launch(app);
+  expect(mockScreen.level).toBe(DIM);
+  again.state().leaveStrandedSafelight();
+  await switchOff(again);
+  expect(mockScreen.level).toBe(level);
 });

@@ -2,7 +2,7 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { impactAsync } from 'expo-haptics';
 import { Platform, Vibration } from 'react-native';
 
-import { cueKinds } from '../../lib/timer/cues';
+import { cueKinds } from '../../lib/timer/cueKinds';
 import { createCuePlayer } from './cuePlayer';
 
 const mockPlayedFrom: number[] = [];
@@ -30,7 +30,7 @@ test('sounds play from their start, with the ringer off, over music, on reused p
   await cues.sound('agitate');
   await cues.sound('agitate');
   expect(mockPlayedFrom).toEqual([0, 0]);
-  expect(createAudioPlayer).toHaveBeenCalledTimes(4);
+  expect(createAudioPlayer).toHaveBeenCalledTimes(5);
   expect(jest.mocked(setAudioModeAsync).mock.calls).toEqual([
     [expect.objectContaining({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' })],
   ]);
@@ -51,7 +51,7 @@ test('each cue has its own number of pulses, and starts at once', async () => {
   const patterns = vibrate.mock.calls.map(([pattern]) => pattern as number[]);
   // iOS lists the wait before each pulse; Android lists the wait, then the pulse.
   const pulses = patterns.map(({ length }) => (Platform.OS === 'ios' ? length : length / 2));
-  expect(pulses).toEqual([2, 1, 3, 4]);
+  expect(pulses).toEqual([2, 1, 3, 4, 6]);
   expect(patterns.map(([wait]) => wait)).toEqual([0, 0, 0, 0]);
   expect(impactAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 4 : 0);
 });

@@ -2,7 +2,7 @@ import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-aud
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { Platform, Vibration } from 'react-native';
 
-import { cueKinds, type CueKind } from '../../lib/timer/cues';
+import { cueKinds, type CueKind } from '../../lib/timer/cueKinds';
 import { cuePulses, vibrationPattern } from '../../lib/timer/pulses';
 import { sounds } from './sounds';
 import type { CuePlayer } from './types';

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 
-import { cueKinds, type CueKind } from '../../lib/timer/cues';
+import { cueKinds, type CueKind } from '../../lib/timer/cueKinds';
 import { vibrationPattern } from '../../lib/timer/pulses';
 import { sounds } from './sounds';
 import type { CuePlayer } from './types';

@@ -1,7 +1,8 @@
 import agitate from '../../../assets/sounds/agitate.wav';
 import change from '../../../assets/sounds/change.wav';
 import drain from '../../../assets/sounds/drain.wav';
+import paused from '../../../assets/sounds/paused.wav';
 import rest from '../../../assets/sounds/rest.wav';
-import type { CueKind } from '../../lib/timer/cues';
+import type { CueKind } from '../../lib/timer/cueKinds';
 
-export const sounds: Readonly<Record<CueKind, number>> = { agitate, rest, drain, change };
+export const sounds: Readonly<Record<CueKind, number>> = { agitate, rest, drain, change, paused };

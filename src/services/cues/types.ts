@@ -1,4 +1,4 @@
-import type { CueKind } from '../../lib/timer/cues';
+import type { CueKind } from '../../lib/timer/cueKinds';
 
 export interface CuePlayer {
   /** True where no system alert takes over when the app is out of sight. */

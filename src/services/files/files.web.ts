@@ -1,21 +1,34 @@
+import { Refusal } from '../../lib/refusal';
 import type { Source } from '../../lib/source';
 import type { Files } from './types';
 
+/** A page has no files over plain HTTP, nor in some browsers' private windows. */
+async function privateFolder(): Promise<FileSystemDirectoryHandle> {
+  try {
+    return await navigator.storage.getDirectory();
+  } catch (error) {
+    const lasting = !isSecureContext || (error as Error).name === 'SecurityError';
+    throw lasting ? new Refusal('errors.noFiles', undefined, error) : error;
+  }
+}
+
 /** The folder that holds `path` in the browser's private file system, and the name within it. */
 async function locate(path: string): Promise<[FileSystemDirectoryHandle, string]> {
-  const root = await navigator.storage.getDirectory();
+  const root = await privateFolder();
   const [first = '', name] = path.split('/');
   return name ? [await root.getDirectoryHandle(first, { create: true }), name] : [root, first];
 }
 
 function unlessMissing(error: unknown): null {
   if (error instanceof DOMException && error.name === 'NotFoundError') return null;
+  if (error instanceof Refusal && error.key === 'errors.noFiles') return null;
   throw error;
 }
 
 export async function storedFile(path: string): Promise<File | null> {
-  const [folder, name] = await locate(path);
-  const file = await folder.getFileHandle(name).then((handle) => handle.getFile(), unlessMissing);
+  const file = await locate(path)
+    .then(async ([folder, name]) => (await folder.getFileHandle(name)).getFile())
+    .catch(unlessMissing);
   // A file is empty until its first write is complete.
   return file?.size ? file : null;
 }
@@ -38,7 +51,8 @@ export const files: Files = {
       for await (const chunk of chunks) await stream.write(chunk as Uint8Array<ArrayBuffer>);
       await stream.close();
     } catch (error) {
-      await stream?.abort().catch(() => undefined);
+      // A stream that has failed may refuse this for the same cause, which is thrown below.
+      await Promise.allSettled([stream?.abort()]);
       if ((await handle.getFile()).size === 0) await folder.removeEntry(name);
       throw error;
     }
@@ -48,8 +62,9 @@ export const files: Files = {
     return file && blobSource(file);
   },
   async remove(path) {
-    const [folder, name] = await locate(path);
-    await folder.removeEntry(name, { recursive: true }).catch(unlessMissing);
+    await locate(path)
+      .then(([folder, name]) => folder.removeEntry(name, { recursive: true }))
+      .catch(unlessMissing);
   },
   async address(path) {
     const file = await storedFile(path);

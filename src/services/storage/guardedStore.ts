@@ -1,27 +1,21 @@
-import type { z } from 'zod';
-
-import { createSerialQueue } from '../../lib/serialQueue';
+import { onStorage } from '../../lib/refusal';
 import type { KeyValueStore } from './keyValue';
 
-export interface Loaded<Value> {
-  readonly value: Value;
-  /** How many stored values could not be read. */
-  readonly unreadable: number;
-}
+/** What a key holds: a value, or the reason why its text cannot be read. */
+export type Entry<Value> =
+  | { readonly key: string; readonly damaged: false; readonly value: Value }
+  | { readonly key: string; readonly damaged: true; readonly cause: unknown };
 
-/** JSON values checked by a schema on the way in and out. What cannot be read is never lost. */
+/**
+ * JSON values, of which one that cannot be read is never lost: it stays where it is until its key
+ * is next changed, and is copied aside first. Each call rejects with a `StorageFailure`.
+ */
 export interface GuardedStore {
-  read<Value>(keys: readonly string[], schema: z.ZodType<Value>): Promise<Loaded<Value[]>>;
-  write<Value>(key: string, schema: z.ZodType<Value>, value: Value): Promise<void>;
-  remove(key: string): Promise<void>;
-}
-
-function parse<Value>(text: string, schema: z.ZodType<Value>): Value | undefined {
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    return undefined;
-  }
+  keys(): Promise<readonly string[]>;
+  /** Leaves out the keys that hold nothing. `parse` throws if a value is faulty. */
+  read<Value>(keys: readonly string[], parse: (json: unknown) => Value): Promise<Entry<Value>[]>;
+  /** Removes the key if the value is null. */
+  write(key: string, value: object | null): Promise<void>;
 }
 
 /** `asideKey` names an unused key under which to keep the unreadable value of a key. */
@@ -29,48 +23,32 @@ export function createGuardedStore(
   store: KeyValueStore,
   asideKey: (key: string) => string,
 ): GuardedStore {
-  const inTurn = createSerialQueue();
-  /** Keys that may still hold something unread, and so must be emptied before they are changed. */
-  const unread = new Set<string>();
-
-  async function setAside(key: string): Promise<void> {
-    if (!unread.has(key)) return;
-    const text = (await store.multiGet([key]))[0]?.[1];
-    if (typeof text === 'string') {
-      await store.setItem(asideKey(key), text);
-      await store.removeItem(key);
-    }
-    unread.delete(key);
-  }
-
-  const change = (key: string, apply: () => Promise<void>): Promise<void> =>
-    inTurn(() => setAside(key).then(apply));
+  const unreadable = new Map<string, string>();
+  const set = (key: string, text: string): Promise<void> =>
+    onStorage('write', () => store.setItem(key, text));
 
   return {
-    async read<Value>(keys: readonly string[], schema: z.ZodType<Value>) {
-      const pairs = await store.multiGet(keys).catch((error: unknown) => {
-        for (const key of keys) unread.add(key);
-        throw error;
-      });
-      const value: Value[] = [];
-      let unreadable = 0;
-      for (const [key, text] of pairs) {
-        unread.delete(key);
-        if (text === null) continue;
-        const parsed = parse(text, schema);
-        if (parsed === undefined) {
-          unreadable += 1;
-          unread.add(key);
-          // With no room for the copy, the value stays where it is and `change` tries again.
-          await inTurn(() => setAside(key)).catch(() => undefined);
-        } else {
-          value.push(parsed);
+    keys: () => onStorage('read', () => store.getAllKeys()),
+    async read<Value>(keys: readonly string[], parse: (json: unknown) => Value) {
+      const pairs = await onStorage('read', () => store.multiGet(keys));
+      return pairs.flatMap(([key, text]): Entry<Value>[] => {
+        unreadable.delete(key);
+        if (text === null) return [];
+        try {
+          return [{ key, damaged: false, value: parse(JSON.parse(text)) }];
+        } catch (cause) {
+          unreadable.set(key, text);
+          return [{ key, damaged: true, cause }];
         }
-      }
-      return { value, unreadable };
+      });
     },
-    write: (key, schema, value) =>
-      change(key, () => store.setItem(key, JSON.stringify(schema.parse(value)))),
-    remove: (key) => change(key, () => store.removeItem(key)),
+    async write(key, value) {
+      const text = unreadable.get(key);
+      if (text !== undefined) await set(asideKey(key), text);
+      unreadable.delete(key);
+      await (value
+        ? set(key, JSON.stringify(value))
+        : onStorage('write', () => store.removeItem(key)));
+    },
   };
 }

@@ -1,138 +1,201 @@
-import { z } from 'zod';
-
-import type { UserData } from '../../lib/backup/data';
+import { removal, type Change, type RecordChange } from '../../lib/library/changes';
+import type { Found } from '../../lib/library/recovery';
+import { defaultSettings } from '../../lib/schema/settings';
 import {
   collectionNames,
-  recordSchemas,
+  emptyLibrary,
   SCHEMA_VERSION,
-  singleSchemas,
+  schemas,
   type CollectionName,
   type Records,
   type SingleName,
   type Singles,
+  type Stored,
+  type UserData,
 } from '../../lib/schema/stored';
+import { upgrade } from '../../lib/schema/upgrade';
 import { createSerialQueue } from '../../lib/serialQueue';
-import { createGuardedStore, type Loaded } from './guardedStore';
+import { createGuardedStore, type Entry } from './guardedStore';
 import type { KeyValueStore } from './keyValue';
+import { generationOf, keyIn, readRoot, writeRoot, type Root } from './root';
 
-/** Everything the app stores. Each call rejects if the storage fails, or until `open` succeeds. */
-export interface Repository {
-  /** Finds the data. What a newer version of the app wrote stays closed, and so untouched. */
-  open(): Promise<Loaded<'open' | 'newer'>>;
-  read<Name extends SingleName>(name: Name): Promise<Loaded<Singles[Name] | null>>;
-  write<Name extends SingleName>(name: Name, value: Singles[Name] | null): Promise<void>;
-  list<Name extends CollectionName>(name: Name): Promise<Loaded<Records[Name][]>>;
-  put<Name extends CollectionName>(name: Name, record: Records[Name]): Promise<void>;
-  remove(name: CollectionName, id: string): Promise<void>;
-  /** Whether `open` found no root: a first launch, or a store that was emptied or damaged. */
-  wasLost(): boolean;
-  generation(): number;
-  /** Writes the next generation, and makes it the live one with a single last write. */
-  replaceAll(data: UserData): Promise<void>;
-  /** Removes a generation that is not the live one. */
-  dropGeneration(generation: number): Promise<void>;
+/**
+ * Something that must be noted even on a full disk, and so is raised by removing a key.
+ * `deleted`: a record was deleted since the spare copy was written. `dark`: safelight is on.
+ */
+export type Flag = 'deleted' | 'dark';
+
+export interface Single<Value> {
+  readonly value: Value | null;
+  readonly damaged: boolean;
 }
 
-/** Names the format and the generation whose keys are live, so that one write can switch them all. */
-const ROOT_KEY = 'film:root';
-const rootSchema = z.object({ schemaVersion: z.int().positive(), generation: z.int().positive() });
+/** Told why a stored value could not be read. */
+type OnDamage = (cause: unknown) => void;
+
+/**
+ * Everything in the key-value store, always in the current format. Each call rejects with a
+ * `Refusal` if the storage fails, or holds a version that this app cannot read.
+ */
+export interface Repository {
+  /** False on a first launch, and in a store that was emptied. */
+  hasRoot(): Promise<boolean>;
+  read<Name extends SingleName>(name: Name, onDamage: OnDamage): Promise<Single<Singles[Name]>>;
+  write<Name extends SingleName>(name: Name, value: Singles[Name] | null): Promise<void>;
+  readAll(onDamage: OnDamage): Promise<Found>;
+  /** Makes the changes in order, and tells of each one that is stored. */
+  apply(changes: readonly Change[], onStored: (change: Change) => void): Promise<void>;
+  /** Null if it has never been set in this store. */
+  flag(flag: Flag): Promise<boolean | null>;
+  setFlag(flag: Flag, raised: boolean): Promise<void>;
+  /** Names the current version in the root, as every write does first. */
+  claim(): Promise<void>;
+  /** Writes the next generation, and makes it the live one with a single last write. */
+  replaceAll(data: UserData, beforeSwitch: () => Promise<void>): Promise<void>;
+  dropOtherGenerations(): Promise<void>;
+}
 
 /** Records are parsed this many at a time, so that a long journal cannot hold up the countdown. */
 const RECORDS_PER_READ = 250;
 
-/** With no root to go by, the oldest generation is the one known to be complete. */
-function oldestGeneration(keys: readonly string[]): number {
-  const found = new Set(keys.flatMap((key) => /^film:(\d+):/.exec(key)?.[1] ?? []));
-  return found.size > 0 ? Math.min(...[...found].map(Number)) : 1;
-}
+const flagKeys = (flag: Flag): { inUse: string; down: string } => ({
+  inUse: `film:flag:${flag}`,
+  down: `film:flag:${flag}:down`,
+});
 
-export function createRepository(store: KeyValueStore, newId: () => string): Repository {
-  const guarded = createGuardedStore(store, (key) => `film:aside:${newId()}:${key}`);
+export function createRepository(keyValues: KeyValueStore, newId: () => string): Repository {
+  const store = createGuardedStore(keyValues, (key) => `film:aside:${newId()}:${key}`);
   const inTurn = createSerialQueue();
-  let generation: number | null = null;
-  let rootStored = false;
-  let lost = false;
 
-  function liveGeneration(): number {
-    if (generation === null) throw new Error('The repository is not open');
-    return generation;
+  /** The root is read each time, since another browser tab may have restored a backup. */
+  const withRoot = <Result>(job: (root: Root) => Promise<Result>): Promise<Result> =>
+    inTurn(async () => job(await readRoot(store)));
+
+  /** Gives a function that writes. Nothing is stored before the root that names its format. */
+  function writerFor(root: Root): (key: string, value: object | null) => Promise<void> {
+    let named = root.schemaVersion === SCHEMA_VERSION;
+    return async (key, value) => {
+      if (value && !named) await writeRoot(store, root.generation);
+      named ||= value !== null;
+      await store.write(key, value);
+    };
   }
 
-  const keyIn = (within: number, ...path: string[]): string => ['film', within, ...path].join(':');
-  const keyOf = (...path: string[]): string => keyIn(liveGeneration(), ...path);
-
-  async function makeLive(next: number): Promise<void> {
-    await guarded.write(ROOT_KEY, rootSchema, { schemaVersion: SCHEMA_VERSION, generation: next });
-    generation = next;
-    rootStored = true;
+  /** Each value names its own version, so an upgrade has no step at which it could be cut short. */
+  function encode(name: keyof Stored, value: unknown): object | null {
+    return value === null ? null : { ...schemas[name].parse(value), v: SCHEMA_VERSION };
+  }
+  function read<Name extends keyof Stored>(
+    name: Name,
+    keys: readonly string[],
+  ): Promise<Entry<Stored[Name]>[]> {
+    return store.read(keys, (json) => upgrade(name, json, (json as { v?: number }).v ?? 1));
   }
 
-  async function dropGeneration(old: number): Promise<void> {
-    if (old === generation) throw new Error('The live generation cannot be dropped');
-    const keys = (await store.getAllKeys()).filter((key) => key.startsWith(keyIn(old, '')));
-    for (const key of keys) await guarded.remove(key);
+  async function readSingle<Name extends SingleName>(
+    { generation }: Root,
+    name: Name,
+    onDamage?: OnDamage,
+  ): Promise<Single<Singles[Name]>> {
+    const [entry] = await read(name, [keyIn(generation, name)]);
+    if (entry?.damaged) onDamage?.(entry.cause);
+    const value = entry?.damaged === false ? (entry.value as Singles[Name]) : null;
+    return { value, damaged: entry?.damaged ?? false };
   }
 
-  /** Writes a value, or removes it if null. Nothing is stored before the root that names its format. */
-  function write<Value>(
-    path: string[],
-    schema: z.ZodType<Value>,
-    value: Value | null,
-  ): Promise<void> {
-    return inTurn(async () => {
-      const key = keyOf(...path);
-      if (value === null) return guarded.remove(key);
-      if (!rootStored) await makeLive(liveGeneration());
-      return guarded.write(key, schema, value);
-    });
+  async function readAll(onDamage: OnDamage): Promise<Found> {
+    // Out of turn, so that saving the run never waits for a long journal.
+    const root = await withRoot(async (found) => found);
+    const allKeys = await store.keys();
+    const library = { ...emptyLibrary };
+    const damaged: RecordChange[] = [];
+    for (const name of collectionNames) {
+      const prefix = keyIn(root.generation, name, '');
+      const keys = allKeys.filter((key) => key.startsWith(prefix));
+      const records: Records[CollectionName][] = [];
+      for (let from = 0; from < keys.length; from += RECORDS_PER_READ) {
+        for (const entry of await read(name, keys.slice(from, from + RECORDS_PER_READ))) {
+          if (entry.damaged) {
+            onDamage(entry.cause);
+            damaged.push(removal(name, entry.key.slice(prefix.length)));
+          } else {
+            records.push(entry.value);
+          }
+        }
+      }
+      Object.assign(library, { [name]: records });
+    }
+    const settings = await readSingle(root, 'settings', onDamage);
+    return { library, damaged, settings: settings.value, settingsDamaged: settings.damaged };
+  }
+
+  async function readFlag(flag: Flag): Promise<{ inUse: boolean; down: boolean }> {
+    const { inUse, down } = flagKeys(flag);
+    const held = (await store.read([inUse, down], () => null)).map(({ key }) => key);
+    return { inUse: held.includes(inUse), down: held.includes(down) };
+  }
+
+  async function dropOthers({ generation }: Root): Promise<void> {
+    const keys = (await store.keys()).filter(
+      (key) => (generationOf(key) || generation) !== generation,
+    );
+    // Without its settings, what is left of a generation is never taken for a complete one.
+    const isSettings = (key: string): boolean => key === keyIn(generationOf(key), 'settings');
+    for (const key of new Set([...keys.filter(isSettings), ...keys])) await store.write(key, null);
   }
 
   return {
-    async open() {
-      const { value, unreadable } = await guarded.read([ROOT_KEY], rootSchema);
-      const [root] = value;
-      if (root && root.schemaVersion > SCHEMA_VERSION) return { value: 'newer', unreadable };
-      rootStored = root !== undefined;
-      lost = !rootStored;
-      generation = root?.generation ?? oldestGeneration(await store.getAllKeys());
-      return { value: 'open', unreadable };
+    readAll,
+    hasRoot: () => withRoot(async (root) => root.schemaVersion !== null),
+    read: (name, onDamage) => withRoot((root) => readSingle(root, name, onDamage)),
+    write: (name, value) =>
+      withRoot((root) => writerFor(root)(keyIn(root.generation, name), encode(name, value))),
+    async apply(changes, onStored) {
+      // A few at a time, so that saving the run never waits for a long recovery.
+      for (let from = 0; from < changes.length; from += RECORDS_PER_READ) {
+        await withRoot(async (root) => {
+          const write = writerFor(root);
+          for (const change of changes.slice(from, from + RECORDS_PER_READ)) {
+            const { name } = change;
+            if (name === 'settings') {
+              const stored = (await readSingle(root, name)).value ?? defaultSettings;
+              await write(keyIn(root.generation, name), encode(name, { ...stored, ...change.to }));
+            } else {
+              await write(keyIn(root.generation, name, change.id), encode(name, change.record));
+            }
+            onStored(change);
+          }
+        });
+      }
     },
-    wasLost: () => lost,
-    generation: liveGeneration,
-    dropGeneration,
-    replaceAll: ({ settings, library }) =>
-      inTurn(async () => {
-        // Without a root, a kill would leave the half-written generation as the only one to find.
-        if (!rootStored) await makeLive(liveGeneration());
-        const next = liveGeneration() + 1;
-        await dropGeneration(next);
-        await guarded.write(keyIn(next, 'settings'), singleSchemas.settings, settings);
+    flag: (flag) =>
+      withRoot(async () => {
+        const { inUse, down } = await readFlag(flag);
+        return inUse || down ? !down : null;
+      }),
+    setFlag: (flag, raised) =>
+      withRoot(async (root) => {
+        const [keys, held, write] = [flagKeys(flag), await readFlag(flag), writerFor(root)];
+        if (held.down === raised) await write(keys.down, raised ? null : {});
+        if (!held.inUse) await write(keys.inUse, {});
+      }),
+    claim: () =>
+      withRoot(async ({ schemaVersion, generation }) => {
+        if (schemaVersion !== SCHEMA_VERSION) await writeRoot(store, generation);
+      }),
+    replaceAll: ({ settings, library }, beforeSwitch) =>
+      withRoot(async (root) => {
+        const [next, write] = [root.generation + 1, writerFor(root)];
+        await dropOthers(root);
         for (const name of collectionNames) {
           for (const record of library[name]) {
-            await guarded.write<unknown>(keyIn(next, name, record.id), recordSchemas[name], record);
+            await write(keyIn(next, name, record.id), encode(name, record));
           }
         }
-        await makeLive(next);
+        await beforeSwitch();
+        await write(keyIn(next, 'settings'), encode('settings', settings));
+        await writeRoot(store, next);
       }),
-    async read(name) {
-      const { value, unreadable } = await guarded.read([keyOf(name)], singleSchemas[name]);
-      return { value: value[0] ?? null, unreadable };
-    },
-    write: (name, value) => write([name], singleSchemas[name], value),
-    async list<Name extends CollectionName>(name: Name) {
-      const prefix = keyOf(name, '');
-      const keys = (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
-      const value: Records[Name][] = [];
-      let unreadable = 0;
-      for (let from = 0; from < keys.length; from += RECORDS_PER_READ) {
-        const part = keys.slice(from, from + RECORDS_PER_READ);
-        const loaded = await guarded.read(part, recordSchemas[name]);
-        value.push(...loaded.value);
-        unreadable += loaded.unreadable;
-      }
-      return { value, unreadable };
-    },
-    put: (name, record) => write([name, record.id], recordSchemas[name], record),
-    remove: (name, id) => write<unknown>([name, id], recordSchemas[name], null),
+    dropOtherGenerations: () => withRoot(dropOthers),
   };
 }

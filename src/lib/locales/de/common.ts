@@ -30,7 +30,13 @@ export const errors = {
   unreadable_other:
     '{{count}} gespeicherte Einträge waren nicht lesbar. Sie wurden beiseitegelegt, nicht gelöscht.',
   storageFailed:
-    'Deine Daten ließen sich nicht öffnen. Nichts wurde gelöscht. Schließe die App und öffne sie erneut.',
+    'Deine Daten ließen sich nicht lesen. Nichts wurde gelöscht. Bleibt das so, starte die App neu.',
   newerVersion:
     'Deine Daten stammen aus einer neueren Version der App und bleiben unverändert. Aktualisiere die App, um sie zu nutzen.',
+  unexpected:
+    'In der App ist ein Fehler aufgetreten. Die Ursache steht in den Einstellungen unter „Diagnose teilen“.',
+  olderVersion: 'Deine Daten haben ein für diese App zu altes Format und bleiben unverändert.',
+  rollsNotCounted: 'Die Filme sind noch nicht im Ansatz gespeichert. Die App versucht es weiter.',
+  noFiles:
+    'Dieser Browser erlaubt der Seite keine Dateien. Nutze HTTPS oder localhost, ohne privates Fenster.',
 };

@@ -1,11 +1,21 @@
 export const during = {
   title: 'Während der Entwicklung',
-  wait: 'Zwischen Schritten warten',
-  waitHint: 'Der nächste Schritt beginnt, wenn du nach dem Eingießen tippst.',
   safelight: 'Rotlicht',
   safelightHint: 'Nur Schwarz und Rot, bei geringster Helligkeit.',
   cueTest: 'Signaltest',
   cueTestHint: 'Tippe jedes Signal an, um es kennenzulernen und die Lautstärke einzustellen.',
+  between: 'Zwischen den Bädern',
+  ways: {
+    atOnce: 'Sofort',
+    pour: '{{seconds}} s gießen',
+    wait: 'Auf Tippen warten',
+  },
+  hints: {
+    atOnce: 'Jeder Schritt beginnt, sobald der vorige endet. Das Gießen geht von seiner Zeit ab.',
+    pour: 'Zeit zum Leeren und Füllen vor jedem Bad. Das Signal zum Kippen meldet den Beginn.',
+    wait: 'Der nächste Schritt beginnt, wenn du nach dem Eingießen tippst.',
+  },
+  tapThenPour: 'Erst tippen, dann gießen',
 };
 
 export const cues = {
@@ -13,6 +23,7 @@ export const cues = {
   rest: 'Ruhen',
   drain: 'Gleich ausgießen',
   change: 'Bad wechseln',
+  paused: 'Pausiert',
 };
 
 export const timer = {
@@ -31,6 +42,7 @@ export const timer = {
     stand: 'Stehen lassen',
     paused: 'Pausiert',
     change: 'Bad wechseln',
+    pour: 'Eingießen: {{step}}',
   },
   pause: 'Pause',
   resume: 'Fortsetzen',

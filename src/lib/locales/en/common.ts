@@ -29,7 +29,12 @@ export const errors = {
   unreadable_other:
     '{{count}} saved items could not be read. They have been set aside, not erased.',
   storageFailed:
-    'Your saved data could not be opened. Nothing was erased. Close the app and open it again.',
+    'Your saved data could not be read. Nothing was erased. If this lasts, close the app and open it again.',
   newerVersion:
     'Your data was saved by a newer version of the app and is untouched. Update the app to use it.',
+  unexpected: 'Something went wrong in the app. Share diagnostics, in Settings, has the cause.',
+  olderVersion: 'Your data is in a format too old for this app, and is untouched.',
+  rollsNotCounted: 'The rolls could not be saved to their batch yet. The app keeps trying.',
+  noFiles:
+    'This browser gives the page no files. Use HTTPS or localhost, outside a private window.',
 };

@@ -1,11 +1,21 @@
 export const during = {
   title: 'During the run',
-  wait: 'Wait between steps',
-  waitHint: 'The next step starts when you tap, after pouring.',
   safelight: 'Red safelight',
   safelightHint: 'Black and red only, at the lowest brightness.',
   cueTest: 'Cue test',
   cueTestHint: 'Tap each cue to learn it and to set the volume.',
+  between: 'Between baths',
+  ways: {
+    atOnce: 'At once',
+    pour: 'Pour {{seconds}} s',
+    wait: 'Wait for a tap',
+  },
+  hints: {
+    atOnce: 'Each step starts as the last one ends, so pouring comes out of its time.',
+    pour: 'Time to drain and fill before each bath. The agitate cue says when the step begins.',
+    wait: 'The next step starts when you tap, after pouring.',
+  },
+  tapThenPour: 'Tap first, then pour',
 };
 
 export const cues = {
@@ -13,6 +23,7 @@ export const cues = {
   rest: 'Rest',
   drain: 'Get ready to drain',
   change: 'Change bath',
+  paused: 'Paused',
 };
 
 export const timer = {
@@ -31,6 +42,7 @@ export const timer = {
     stand: 'No agitation to come',
     paused: 'Paused',
     change: 'Change bath',
+    pour: 'Pour {{step}}',
   },
   pause: 'Pause',
   resume: 'Resume',

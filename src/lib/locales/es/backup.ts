@@ -1,6 +1,6 @@
 export const backup = {
   title: 'Copia de seguridad',
-  hint: 'Nada se guarda en la nube. La copia de seguridad es la única otra copia de tus recetas, notas y fotos.',
+  hint: 'La app no envía nada. Exporta una copia para guardar tus recetas, notas y fotos en otro sitio.',
   export: 'Exportar copia',
   restore: 'Restaurar una copia',
   working: 'Procesando… {{percent}} %',
@@ -23,8 +23,27 @@ export const backup = {
     newer:
       'Esa copia tiene el formato {{version}}, de una versión más reciente. Actualiza la app para restaurarla.',
     tooLarge: 'Una copia admite como máximo {{max}} GB.',
-    lost: 'Falta {{file}} en este dispositivo. Elimina su foto y vuelve a exportar.',
-    restoreFailed:
-      'No se pudo restaurar la copia. Comprueba el espacio libre. No se ha cambiado nada.',
+    older:
+      'Esa copia tiene el formato {{version}}, demasiado antiguo para esta app. No se ha cambiado nada.',
+    encrypted:
+      'Ese zip está cifrado. Descomprímelo con su contraseña y vuelve a comprimirlo sin ella.',
+    compression:
+      'Ese zip usa una compresión que la app no lee, como Deflate64. Vuelve a comprimirlo con Deflate normal.',
+    notUtf8:
+      'En esa copia, {{file}} se guardó como UTF-16 o UTF-32. Guárdalo como UTF-8. No se ha cambiado nada.',
+    dataTooLarge: 'El data.json de una copia admite como máximo {{max}} MB de registros.',
+    tooManyFiles: 'Una copia admite como máximo {{max}} archivos de foto.',
+    tooMany:
+      'Hay demasiados registros para una copia. El límite es {{max}} de cada tipo. No se ha cambiado nada.',
+    browserQuota:
+      'El límite de este navegador para la página no admite la copia junto a tus registros actuales. No se ha cambiado nada.',
+    incomplete:
+      'Exportada, pero esta foto está incompleta porque falta un archivo en el dispositivo: {{photo}}. Fotos incompletas: {{number}}.',
   },
+};
+
+export const diagnostics = {
+  title: 'Diagnóstico',
+  hint: 'Un registro breve de errores y tiempos de aviso, sin nada que hayas escrito. Solo sale del dispositivo si lo compartes.',
+  share: 'Compartir diagnóstico',
 };

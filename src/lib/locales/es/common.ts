@@ -31,7 +31,12 @@ export const errors = {
   unreadable_other:
     'No se pudieron leer {{count}} elementos guardados. Se han apartado, no borrado.',
   storageFailed:
-    'No se pudieron abrir tus datos. No se ha borrado nada. Cierra la app y vuelve a abrirla.',
+    'No se pudieron leer tus datos. No se ha borrado nada. Si continúa, cierra la app y vuelve a abrirla.',
   newerVersion:
     'Tus datos se guardaron con una versión más reciente y siguen intactos. Actualiza la app para usarlos.',
+  unexpected: 'Algo ha fallado en la app. La causa está en Ajustes, en «Compartir diagnóstico».',
+  olderVersion: 'Tus datos tienen un formato demasiado antiguo para esta app y siguen intactos.',
+  rollsNotCounted: 'Aún no se han podido sumar los carretes al lote. La app sigue intentándolo.',
+  noFiles:
+    'Este navegador no permite archivos a la página. Usa HTTPS o localhost, fuera de una ventana privada.',
 };

@@ -1,11 +1,21 @@
 export const during = {
   title: 'Durante el revelado',
-  wait: 'Esperar entre pasos',
-  waitHint: 'El siguiente paso empieza cuando tocas, tras verter.',
   safelight: 'Luz de seguridad roja',
   safelightHint: 'Solo negro y rojo, con el brillo al mínimo.',
   cueTest: 'Prueba de avisos',
   cueTestHint: 'Toca cada aviso para conocerlo y ajustar el volumen.',
+  between: 'Entre baños',
+  ways: {
+    atOnce: 'Seguido',
+    pour: 'Verter {{seconds}} s',
+    wait: 'Esperar un toque',
+  },
+  hints: {
+    atOnce: 'Cada paso empieza al acabar el anterior, así que verter resta de su tiempo.',
+    pour: 'Tiempo para vaciar y llenar antes de cada baño. El aviso de agitar marca el inicio.',
+    wait: 'El siguiente paso empieza cuando tocas, tras verter.',
+  },
+  tapThenPour: 'Toca primero y luego vierte',
 };
 
 export const cues = {
@@ -13,6 +23,7 @@ export const cues = {
   rest: 'Reposar',
   drain: 'Prepárate a vaciar',
   change: 'Cambia de baño',
+  paused: 'En pausa',
 };
 
 export const timer = {
@@ -31,6 +42,7 @@ export const timer = {
     stand: 'Deja reposar',
     paused: 'En pausa',
     change: 'Cambia de baño',
+    pour: 'Vierte: {{step}}',
   },
   pause: 'Pausa',
   resume: 'Reanudar',

@@ -1,6 +1,6 @@
 export const backup = {
   title: 'Sauvegarde',
-  hint: 'Rien n’est conservé dans le cloud. Une sauvegarde est la seule autre copie de vos recettes, notes et photos.',
+  hint: 'L’app n’envoie rien. Exportez une sauvegarde pour garder ailleurs vos recettes, notes et photos.',
   export: 'Exporter une sauvegarde',
   restore: 'Restaurer une sauvegarde',
   working: 'En cours… {{percent}} %',
@@ -24,7 +24,27 @@ export const backup = {
     newer:
       'Cette sauvegarde est au format {{version}}, d’une version plus récente. Mettez l’app à jour pour la restaurer.',
     tooLarge: 'Une sauvegarde contient au plus {{max}} Go.',
-    lost: '{{file}} est absent de cet appareil. Supprimez sa photo, puis exportez à nouveau.',
-    restoreFailed: 'La restauration a échoué. Vérifiez l’espace libre. Rien n’a été modifié.',
+    older:
+      'Cette sauvegarde est au format {{version}}, trop ancien pour cette app. Rien n’a été modifié.',
+    encrypted:
+      'Ce zip est chiffré. Décompressez-le avec son mot de passe, puis recompressez-le sans.',
+    compression:
+      'Ce zip utilise une compression que l’app ne lit pas, comme Deflate64. Recompressez-le en Deflate simple.',
+    notUtf8:
+      'Dans cette sauvegarde, {{file}} est en UTF-16 ou UTF-32. Enregistrez-le en UTF-8. Rien n’a été modifié.',
+    dataTooLarge: 'Le data.json d’une sauvegarde contient au plus {{max}} Mo de données.',
+    tooManyFiles: 'Une sauvegarde contient au plus {{max}} fichiers photo.',
+    tooMany:
+      'Trop d’éléments pour une sauvegarde. La limite est de {{max}} par type. Rien n’a été modifié.',
+    browserQuota:
+      'La limite de ce navigateur pour la page ne suffit pas pour la sauvegarde en plus de vos données. Rien n’a été modifié.',
+    incomplete:
+      'Exportée, mais cette photo est incomplète car un fichier manque sur l’appareil : {{photo}}. Photos incomplètes : {{number}}.',
   },
+};
+
+export const diagnostics = {
+  title: 'Diagnostic',
+  hint: 'Un court journal des erreurs et des signaux, sans aucun de vos textes. Il ne quitte l’appareil que si vous le partagez.',
+  share: 'Partager le diagnostic',
 };

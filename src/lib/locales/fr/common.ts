@@ -31,7 +31,13 @@ export const errors = {
   unreadable_other:
     '{{count}} éléments enregistrés sont illisibles. Ils ont été mis de côté, pas effacés.',
   storageFailed:
-    'Vos données n’ont pas pu être ouvertes. Rien n’a été effacé. Fermez l’app et rouvrez-la.',
+    'Vos données n’ont pas pu être lues. Rien n’a été effacé. Si cela dure, fermez l’app et rouvrez-la.',
   newerVersion:
     'Vos données viennent d’une version plus récente et sont intactes. Mettez l’app à jour pour les utiliser.',
+  unexpected:
+    'Une erreur s’est produite dans l’app. La cause figure dans les réglages, sous « Partager le diagnostic ».',
+  olderVersion: 'Vos données sont dans un format trop ancien pour cette app et restent intactes.',
+  rollsNotCounted: 'Les films n’ont pas encore pu être comptés dans leur lot. L’app réessaie.',
+  noFiles:
+    'Ce navigateur refuse les fichiers à la page. Utilisez HTTPS ou localhost, hors navigation privée.',
 };

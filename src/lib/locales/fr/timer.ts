@@ -1,11 +1,21 @@
 export const during = {
   title: 'Pendant le développement',
-  wait: 'Attendre entre les étapes',
-  waitHint: 'L’étape suivante démarre quand vous touchez l’écran, après avoir versé.',
   safelight: 'Lumière inactinique',
   safelightHint: 'Noir et rouge seulement, luminosité minimale.',
   cueTest: 'Test des signaux',
   cueTestHint: 'Touchez chaque signal pour le reconnaître et régler le volume.',
+  between: 'Entre les bains',
+  ways: {
+    atOnce: 'Aussitôt',
+    pour: 'Verser {{seconds}} s',
+    wait: 'Attendre un appui',
+  },
+  hints: {
+    atOnce: 'Chaque étape démarre à la fin de la précédente : verser prend sur son temps.',
+    pour: 'Le temps de vider et remplir avant chaque bain. Le signal d’agitation marque le début.',
+    wait: 'L’étape suivante démarre quand vous touchez l’écran, après avoir versé.',
+  },
+  tapThenPour: 'Touchez d’abord, puis versez',
 };
 
 export const cues = {
@@ -13,6 +23,7 @@ export const cues = {
   rest: 'Repos',
   drain: 'Bientôt vider',
   change: 'Changer de bain',
+  paused: 'En pause',
 };
 
 export const timer = {
@@ -31,6 +42,7 @@ export const timer = {
     stand: 'Laissez reposer',
     paused: 'En pause',
     change: 'Changez de bain',
+    pour: 'Verser : {{step}}',
   },
   pause: 'Pause',
   resume: 'Reprendre',

@@ -32,7 +32,13 @@ export const errors = {
   unreadable_other:
     'Impossibile leggere {{count}} elementi salvati. Sono stati messi da parte, non cancellati.',
   storageFailed:
-    'Impossibile aprire i tuoi dati. Nulla è stato cancellato. Chiudi l’app e riaprila.',
+    'Impossibile leggere i tuoi dati. Nulla è stato cancellato. Se continua, chiudi l’app e riaprila.',
   newerVersion:
     'I tuoi dati provengono da una versione più recente e sono intatti. Aggiorna l’app per usarli.',
+  unexpected:
+    'Qualcosa è andato storto nell’app. La causa è nelle impostazioni, in «Condividi diagnostica».',
+  olderVersion: 'I tuoi dati sono in un formato troppo vecchio per questa app e restano intatti.',
+  rollsNotCounted: 'I rullini non sono ancora stati salvati nel lotto. L’app continua a provare.',
+  noFiles:
+    'Questo browser non concede file alla pagina. Usa HTTPS o localhost, fuori da una finestra privata.',
 };

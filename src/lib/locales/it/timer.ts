@@ -1,11 +1,21 @@
 export const during = {
   title: 'Durante lo sviluppo',
-  wait: 'Attendi tra le fasi',
-  waitHint: 'La fase successiva parte quando tocchi, dopo aver versato.',
   safelight: 'Luce di sicurezza rossa',
   safelightHint: 'Solo nero e rosso, alla luminosità minima.',
   cueTest: 'Prova dei segnali',
   cueTestHint: 'Tocca ogni segnale per impararlo e regolare il volume.',
+  between: 'Tra i bagni',
+  ways: {
+    atOnce: 'Subito',
+    pour: 'Versa {{seconds}} s',
+    wait: 'Attendi un tocco',
+  },
+  hints: {
+    atOnce: 'Ogni fase parte alla fine della precedente, quindi versare toglie dal suo tempo.',
+    pour: 'Tempo per svuotare e riempire prima di ogni bagno. Il segnale di agitazione dà il via.',
+    wait: 'La fase successiva parte quando tocchi, dopo aver versato.',
+  },
+  tapThenPour: 'Prima tocca, poi versa',
 };
 
 export const cues = {
@@ -13,6 +23,7 @@ export const cues = {
   rest: 'Riposo',
   drain: 'Pronto a svuotare',
   change: 'Cambia bagno',
+  paused: 'In pausa',
 };
 
 export const timer = {
@@ -31,6 +42,7 @@ export const timer = {
     stand: 'Lascia riposare',
     paused: 'In pausa',
     change: 'Cambia bagno',
+    pour: 'Versa: {{step}}',
   },
   pause: 'Pausa',
   resume: 'Riprendi',

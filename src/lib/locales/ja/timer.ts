@@ -1,11 +1,21 @@
 export const during = {
   title: '現像中',
-  wait: '工程の間で待機',
-  waitHint: '液を入れてからタップすると、次の工程が始まります。',
   safelight: '赤色セーフライト',
   safelightHint: '黒と赤だけを最低の明るさで表示します。',
   cueTest: '合図のテスト',
   cueTestHint: 'それぞれタップして、音を覚え、音量を調整してください。',
+  between: '液の交換時',
+  ways: {
+    atOnce: 'すぐ次へ',
+    pour: '注入 {{seconds}} 秒',
+    wait: 'タップを待つ',
+  },
+  hints: {
+    atOnce: '前の工程が終わるとすぐ次が始まり、液を入れる時間も工程に含まれます。',
+    pour: '各液の前に排出と注入の時間を取ります。攪拌の合図で工程が始まります。',
+    wait: '液を入れてからタップすると、次の工程が始まります。',
+  },
+  tapThenPour: '先にタップ、次に注入',
 };
 
 export const cues = {
@@ -13,6 +23,7 @@ export const cues = {
   rest: '静置',
   drain: '排出の準備',
   change: '液を交換',
+  paused: '一時停止中',
 };
 
 export const timer = {
@@ -31,6 +42,7 @@ export const timer = {
     stand: '攪拌はありません',
     paused: '一時停止中',
     change: '液を交換',
+    pour: '注入：{{step}}',
   },
   pause: '一時停止',
   resume: '再開',

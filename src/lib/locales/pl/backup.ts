@@ -1,6 +1,6 @@
 export const backup = {
   title: 'Kopia zapasowa',
-  hint: 'Nic nie trafia do chmury. Kopia zapasowa to jedyna druga kopia receptur, notatek i zdjęć.',
+  hint: 'Aplikacja niczego nie wysyła. Wyeksportuj kopię, aby przechować receptury, notatki i zdjęcia gdzie indziej.',
   export: 'Eksportuj kopię',
   restore: 'Przywróć z kopii',
   working: 'W toku… {{percent}} %',
@@ -23,7 +23,25 @@ export const backup = {
     newer:
       'Ta kopia ma format {{version}} z nowszej wersji. Zaktualizuj aplikację, aby ją przywrócić.',
     tooLarge: 'Kopia może mieć najwyżej {{max}} GB.',
-    lost: 'Na urządzeniu brakuje pliku {{file}}. Usuń to zdjęcie i eksportuj ponownie.',
-    restoreFailed: 'Nie udało się przywrócić kopii. Sprawdź wolne miejsce. Niczego nie zmieniono.',
+    older: 'Ta kopia ma format {{version}}, zbyt stary dla tej aplikacji. Niczego nie zmieniono.',
+    encrypted: 'Ten plik zip jest zaszyfrowany. Rozpakuj go z hasłem i spakuj ponownie bez hasła.',
+    compression:
+      'Ten plik zip używa kompresji, której aplikacja nie czyta, np. Deflate64. Spakuj go ponownie zwykłą metodą Deflate.',
+    notUtf8:
+      'W tej kopii plik {{file}} zapisano jako UTF-16 lub UTF-32. Zapisz go jako UTF-8. Niczego nie zmieniono.',
+    dataTooLarge: 'Plik data.json kopii mieści najwyżej {{max}} MB wpisów.',
+    tooManyFiles: 'Limit plików zdjęć w kopii to {{max}}.',
+    tooMany:
+      'Za dużo wpisów jak na kopię. Limit to {{max}} każdego rodzaju. Niczego nie zmieniono.',
+    browserQuota:
+      'Limit tej przeglądarki dla strony nie pomieści kopii obok obecnych wpisów. Niczego nie zmieniono.',
+    incomplete:
+      'Wyeksportowano, ale to zdjęcie jest niepełne, bo na urządzeniu brakuje pliku: {{photo}}. Niepełne zdjęcia: {{number}}.',
   },
+};
+
+export const diagnostics = {
+  title: 'Diagnostyka',
+  hint: 'Krótki zapis błędów i czasów sygnałów, bez twoich tekstów. Opuszcza urządzenie tylko wtedy, gdy go udostępnisz.',
+  share: 'Udostępnij diagnostykę',
 };

@@ -34,7 +34,13 @@ export const errors = {
   unreadable_other:
     'Nie udało się odczytać {{count}} zapisanych elementów. Odłożono je, nie usunięto.',
   storageFailed:
-    'Nie udało się otworzyć danych. Niczego nie usunięto. Zamknij aplikację i otwórz ją ponownie.',
+    'Nie udało się odczytać danych. Niczego nie usunięto. Jeśli to nie minie, uruchom aplikację ponownie.',
   newerVersion:
     'Dane zapisała nowsza wersja aplikacji i pozostają nienaruszone. Zaktualizuj aplikację, aby ich użyć.',
+  unexpected:
+    'W aplikacji wystąpił błąd. Przyczynę podaje „Udostępnij diagnostykę” w ustawieniach.',
+  olderVersion: 'Dane mają format zbyt stary dla tej aplikacji i pozostają nienaruszone.',
+  rollsNotCounted: 'Filmów nie udało się jeszcze doliczyć do partii. Aplikacja próbuje dalej.',
+  noFiles:
+    'Ta przeglądarka nie pozwala stronie na pliki. Użyj HTTPS lub localhost, poza oknem prywatnym.',
 };

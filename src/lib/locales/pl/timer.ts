@@ -1,11 +1,21 @@
 export const during = {
   title: 'Podczas wywoływania',
-  wait: 'Czekaj między etapami',
-  waitHint: 'Następny etap ruszy, gdy dotkniesz ekranu po wlaniu.',
   safelight: 'Czerwone światło ciemniowe',
   safelightHint: 'Tylko czerń i czerwień, przy najniższej jasności.',
   cueTest: 'Test sygnałów',
   cueTestHint: 'Dotknij każdego sygnału, aby go poznać i ustawić głośność.',
+  between: 'Między kąpielami',
+  ways: {
+    atOnce: 'Od razu',
+    pour: 'Wlewanie {{seconds}} s',
+    wait: 'Czekaj na dotyk',
+  },
+  hints: {
+    atOnce: 'Każdy etap rusza z końcem poprzedniego, więc wlewanie skraca jego czas.',
+    pour: 'Czas na wylanie i wlanie przed każdą kąpielą. Sygnał mieszania oznacza początek etapu.',
+    wait: 'Następny etap ruszy, gdy dotkniesz ekranu po wlaniu.',
+  },
+  tapThenPour: 'Najpierw dotknij, potem wlej',
 };
 
 export const cues = {
@@ -13,6 +23,7 @@ export const cues = {
   rest: 'Odstaw',
   drain: 'Zaraz wylej',
   change: 'Zmień kąpiel',
+  paused: 'Wstrzymano',
 };
 
 export const timer = {
@@ -31,6 +42,7 @@ export const timer = {
     stand: 'Bez mieszania',
     paused: 'Wstrzymano',
     change: 'Zmień kąpiel',
+    pour: 'Wlej: {{step}}',
   },
   pause: 'Pauza',
   resume: 'Wznów',

@@ -31,7 +31,13 @@ export const errors = {
     'Não foi possível ler {{count}} itens salvos. Eles foram guardados à parte, não apagados.',
   unreadable_other:
     'Não foi possível ler {{count}} itens salvos. Eles foram guardados à parte, não apagados.',
-  storageFailed: 'Não foi possível abrir seus dados. Nada foi apagado. Feche o app e abra de novo.',
+  storageFailed:
+    'Não foi possível ler seus dados. Nada foi apagado. Se continuar, feche o app e abra de novo.',
   newerVersion:
     'Seus dados foram salvos por uma versão mais nova e estão intactos. Atualize o app para usá-los.',
+  unexpected: 'Algo deu errado no app. A causa está nos ajustes, em “Compartilhar diagnóstico”.',
+  olderVersion: 'Seus dados estão num formato antigo demais para este app e continuam intactos.',
+  rollsNotCounted: 'Ainda não foi possível somar os rolos ao lote. O app continua tentando.',
+  noFiles:
+    'Este navegador não permite arquivos à página. Use HTTPS ou localhost, fora de uma janela privada.',
 };

@@ -1,11 +1,21 @@
 export const during = {
   title: 'Durante a revelação',
-  wait: 'Esperar entre etapas',
-  waitHint: 'A próxima etapa começa quando você toca, depois de despejar.',
   safelight: 'Luz de segurança vermelha',
   safelightHint: 'Só preto e vermelho, no brilho mínimo.',
   cueTest: 'Teste dos sinais',
   cueTestHint: 'Toque em cada sinal para conhecê-lo e ajustar o volume.',
+  between: 'Entre banhos',
+  ways: {
+    atOnce: 'Direto',
+    pour: 'Despejar {{seconds}} s',
+    wait: 'Esperar um toque',
+  },
+  hints: {
+    atOnce: 'Cada etapa começa quando a anterior termina, então despejar sai do tempo dela.',
+    pour: 'Tempo para escoar e encher antes de cada banho. O sinal de agitar marca o início.',
+    wait: 'A próxima etapa começa quando você toca, depois de despejar.',
+  },
+  tapThenPour: 'Toque primeiro, depois despeje',
 };
 
 export const cues = {
@@ -13,6 +23,7 @@ export const cues = {
   rest: 'Repousar',
   drain: 'Prepare-se para escoar',
   change: 'Troque o banho',
+  paused: 'Pausado',
 };
 
 export const timer = {
@@ -31,6 +42,7 @@ export const timer = {
     stand: 'Deixe repousar',
     paused: 'Pausado',
     change: 'Troque o banho',
+    pour: 'Despeje: {{step}}',
   },
   pause: 'Pausar',
   resume: 'Retomar',

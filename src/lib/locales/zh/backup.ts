@@ -1,6 +1,6 @@
 export const backup = {
   title: '备份',
-  hint: '所有内容都不会存入云端。备份是配方、笔记和照片唯一的副本。',
+  hint: '本应用不会发送任何内容。请导出备份，把配方、笔记和照片存到别处。',
   export: '导出备份',
   restore: '从备份恢复',
   working: '处理中… {{percent}}%',
@@ -21,7 +21,21 @@ export const backup = {
     record: '该备份在 {{place}} 处的记录有误。未作任何更改。',
     newer: '该备份为格式 {{version}}，来自更新版本的应用。请更新应用后再恢复。',
     tooLarge: '备份最大为 {{max}} GB。',
-    lost: '此设备上缺少 {{file}}。请删除对应照片后重新导出。',
-    restoreFailed: '无法恢复备份。请检查可用空间。未作任何更改。',
+    older: '该备份为格式 {{version}}，对本应用来说过旧。未作任何更改。',
+    encrypted: '该 zip 已加密。请用密码解压，再不加密码重新压缩。',
+    compression:
+      '该 zip 使用了本应用无法读取的压缩方式（如 Deflate64）。请用普通 Deflate 重新压缩。',
+    notUtf8: '该备份中的 {{file}} 以 UTF-16 或 UTF-32 保存。请改存为 UTF-8。未作任何更改。',
+    dataTooLarge: '备份的 data.json 最多可容纳 {{max}} MB 记录。',
+    tooManyFiles: '一个备份最多可容纳 {{max}} 个照片文件。',
+    tooMany: '记录过多。备份中每类最多 {{max}} 条。未作任何更改。',
+    browserQuota: '此浏览器对本页的容量限制无法同时容纳备份和现有记录。未作任何更改。',
+    incomplete: '已导出，但设备上缺少文件，此照片不完整：{{photo}}。不完整的照片：{{number}} 张。',
   },
+};
+
+export const diagnostics = {
+  title: '诊断信息',
+  hint: '简短记录错误和提示时间，不含你输入的内容。只有你分享时才会离开本设备。',
+  share: '分享诊断信息',
 };

@@ -1,11 +1,21 @@
 export const during = {
   title: '冲洗过程中',
-  wait: '步骤之间等待',
-  waitHint: '倒入药液后轻点，才开始下一步。',
   safelight: '红色安全灯',
   safelightHint: '仅显示黑色和红色，亮度最低。',
   cueTest: '提示音测试',
   cueTestHint: '逐个轻点，熟悉提示音并调好音量。',
+  between: '换液时',
+  ways: {
+    atOnce: '立即',
+    pour: '倒液 {{seconds}} 秒',
+    wait: '等待轻点',
+  },
+  hints: {
+    atOnce: '上一步结束即开始下一步，倒液时间计入该步。',
+    pour: '每种药液前留出倒出和倒入的时间。搅动提示响起即开始该步。',
+    wait: '倒入药液后轻点，才开始下一步。',
+  },
+  tapThenPour: '先轻点，再倒液',
 };
 
 export const cues = {
@@ -13,6 +23,7 @@ export const cues = {
   rest: '静置',
   drain: '准备倒出',
   change: '更换药液',
+  paused: '已暂停',
 };
 
 export const timer = {
@@ -31,6 +42,7 @@ export const timer = {
     stand: '无需再搅动',
     paused: '已暂停',
     change: '更换药液',
+    pour: '倒入{{step}}',
   },
   pause: '暂停',
   resume: '继续',

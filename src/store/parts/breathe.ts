@@ -1,6 +1,6 @@
-import { cuesAfter } from '../lib/timer/cues';
-import type { Breathe } from '../services/scan/types';
-import type { SliceContext } from './types';
+import { nextCue } from '../../lib/timer/cues';
+import type { Breathe } from '../../services/scan/types';
+import type { SliceContext } from '../types';
 
 /** Long work lets go at least this often, so that the countdown turns over on time. */
 const SLICE_MS = 20;
@@ -19,7 +19,7 @@ export function createBreathe(
 
   function fits(ms: number): boolean {
     const { run, now } = get();
-    const [cue] = run ? cuesAfter(run, now) : [];
+    const cue = nextCue(run, now);
     return !cue || cue.at - clock.now() > ms + MARGIN_MS;
   }
   const nextChange = (): Promise<void> =>

@@ -1,19 +1,20 @@
-import { changesFor } from '../lib/alerts/changes';
-import { identify, type Notification } from '../lib/alerts/notification';
-import { planNotifications } from '../lib/alerts/plan';
-import { createFormat } from '../lib/format';
-import { advance } from '../lib/timer/advance';
-import type { Readiness } from '../services/alerts/types';
-import type { SliceContext } from './types';
+import { changesFor } from '../../lib/alerts/changes';
+import { identify, type Notification } from '../../lib/alerts/notification';
+import { planNotifications } from '../../lib/alerts/plan';
+import { createFormat } from '../../lib/format';
+import { coalesced } from '../../lib/serialQueue';
+import { advance } from '../../lib/timer/advance';
+import type { Readiness } from '../../services/alerts/types';
+import type { SliceContext } from '../types';
 
 export interface AlertSync {
   /** Makes the system's notifications match the run. Nothing else schedules or cancels. */
-  run(): Promise<Readiness | 'failed'>;
+  sync(): Promise<void>;
   /** The app has played, or the user has seen past, every alert due by now. */
   markSpent(): void;
 }
 
-export function createAlertSync({ get, services, i18n }: SliceContext): AlertSync {
+export function createAlertSync({ set, get, services, i18n, log }: SliceContext): AlertSync {
   const { notifier, clock, presence } = services;
   const { t } = i18n;
   let spentUntil = 0;
@@ -31,6 +32,7 @@ export function createAlertSync({ get, services, i18n }: SliceContext): AlertSyn
       agitate: t('cues.agitate'),
       drain: t('cues.drain'),
       change: t('cues.change'),
+      paused: t('cues.paused'),
       status: t('alerts.statusChannel'),
     });
     labelledIn = language;
@@ -51,7 +53,7 @@ export function createAlertSync({ get, services, i18n }: SliceContext): AlertSyn
   async function sync(): Promise<Readiness | 'failed'> {
     await label();
     const readiness = await notifier.readiness();
-    if (readiness === 'tabOnly') return readiness;
+    if (readiness === 'tabOnly' || get().runUnknown) return readiness;
     const held = await notifier.held();
     const now = clock.now();
     const inFront = presence.isInFront();
@@ -77,7 +79,9 @@ export function createAlertSync({ get, services, i18n }: SliceContext): AlertSyn
   }
 
   return {
-    run: () => sync().catch(() => 'failed'),
+    sync: coalesced(async () =>
+      set({ alerts: await sync().catch((e) => (log.failure('alerts')(e), 'failed' as const)) }),
+    ),
     markSpent() {
       spentUntil = clock.now();
     },

@@ -1,0 +1,87 @@
+import { readFileSync } from 'node:fs';
+
+import { unzipSync } from 'fflate';
+
+import { launchApp } from '../../test/fixtures';
+import { contents, opened, restore, type App } from '../../test/library';
+import { createFakeServices } from '../services/fakes/fakeServices';
+
+const storeOf = (version: number) =>
+  new Map<string, string>(
+    Object.entries(JSON.parse(readFileSync(`test/formats/v${version}-store.json`, 'utf8'))),
+  );
+const backupOf = (version: number) => readFileSync(`test/formats/v${version}-backup.zip`);
+
+describe('format version 1', () => {
+  function expectWhole({ state }: App) {
+    const { library, settings } = state();
+    expect(settings).toMatchObject({ tankMl: 101, language: 'en', betweenBaths: 0 });
+    expect(library).toMatchObject({
+      recipes: [{ film: 'Żółty 現像 🎞️', compFactor: 1.134, steps: { length: 4 } }],
+      chemicals: [{ name: 'Żółty 現像 🎞️' }],
+      batches: [{ volumeMl: 1000 }],
+      journal: [{ actualTempC: 20.555, rating: 3, development: null }],
+      photos: [{ frameNo: 1, edits: { turns: 1 }, output: { format: 'png' } }],
+    });
+  }
+
+  test.each([0, 1, 2, 3, 4, 5, 6, 7, 8, Infinity])(
+    'a store opens whole with its run, after a first launch that is killed at write %d',
+    async (writes) => {
+      const services = createFakeServices(storeOf(1));
+      services.device.storage.writesLeft = writes;
+      const first = await opened(launchApp(services));
+      expect(first.device.storage.writes[0] ?? 'film:root').toBe('film:root');
+      for (const app of [first, await opened(first.relaunch())]) {
+        expectWhole(app);
+        expect(app.state().problem).toBeNull();
+        expect(app.state().run).toMatchObject({
+          safelight: true,
+          position: { state: 'paused', stepIndex: 1, remainingMs: 30_000 },
+          history: [{ from: { state: 'paused', stepIndex: 0, remainingMs: 480_000 } }],
+        });
+      }
+    },
+  );
+
+  test('its wait switch becomes “wait”, and a run keeps its added time and its notice', async () => {
+    const data = storeOf(1);
+    for (const [key, text] of data) {
+      const changed = text
+        .replace('"waitBetweenSteps":false', '"waitBetweenSteps":true')
+        .replace('"stepIndex":1,"extendedSec":0', '"stepIndex":1,"extendedSec":30')
+        .replace(
+          '"missed":null',
+          '"missed":{"stepIndex":0,"endedAt":5,"lastIndex":0,"shown":true}',
+        );
+      data.set(key, changed);
+    }
+    const { settings, run } = (await launchApp(createFakeServices(data))).state();
+    expect(settings.betweenBaths).toBe('wait');
+    expect(run).toMatchObject({ betweenBaths: 'wait', addedSec: [0, 30], missed: { endedAt: 5 } });
+  });
+
+  test('a run that it had already counted is not counted again', async () => {
+    const data = storeOf(1);
+    const [key, text] = [...data].find(([name]) => name.includes(':batches:'))!;
+    const batch = { ...JSON.parse(text), rollsUsed: 1, countedRunId: 'id-2' };
+    const position = { state: 'finished', stepIndex: 2, endedAt: 0 };
+    const run = { ...JSON.parse(data.get('film:1:run')!), batchId: batch.id, position };
+    data.set(key, JSON.stringify(batch)).set('film:1:run', JSON.stringify(run));
+    const app = await opened(launchApp(createFakeServices(data)));
+    await app.state().closeRun();
+    expect(app.state().library.batches).toMatchObject([{ rollsUsed: 1 }]);
+  });
+
+  test('its spare copy fills an empty store', async () => {
+    const disk = new Map([['snapshot.json', unzipSync(backupOf(1))['data.json']!]]);
+    expectWhole(await opened(launchApp(createFakeServices(new Map(), 0, disk))));
+  });
+
+  test('a backup restores whole', async () => {
+    const app = await opened();
+    await restore(app, backupOf(1));
+    expectWhole(app);
+    expect([app.state().problem, contents(app).photos[0]?.files[0]]).toEqual([null, 'AQID']);
+  });
+});
