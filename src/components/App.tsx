@@ -15,6 +15,7 @@ import { fontFiles } from './theme/fonts';
 import { safelightTheme, standardTheme } from './theme/palettes';
 import { ThemeContext } from './theme/ThemeContext';
 import { DialogHost } from './ui/DialogHost';
+import { TouchArea } from './ui/touch/TouchArea';
 
 function Themed(): ReactElement {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
@@ -24,6 +25,7 @@ function Themed(): ReactElement {
     ? safelightTheme
     : standardTheme;
   const lang = useApp((state) => state.settings.language);
+  const catchUp = useApp((state) => state.catchUp);
   const logFailure = useApp((state) => state.logFailure);
   useEffect(() => {
     if (ready) hideSplash();
@@ -41,11 +43,13 @@ function Themed(): ReactElement {
         style={{ flex: 1, backgroundColor: theme.colours.ground }}
       >
         {ready && (
-          <CrashBoundary onCrash={logFailure('drawing')}>
-            <DialogHost>
-              <Screens />
-            </DialogHost>
-          </CrashBoundary>
+          <TouchArea catchUp={catchUp}>
+            <CrashBoundary onCrash={logFailure('drawing')}>
+              <DialogHost>
+                <Screens />
+              </DialogHost>
+            </CrashBoundary>
+          </TouchArea>
         )}
       </View>
     </ThemeContext>

@@ -12,6 +12,8 @@ export interface RunSlice {
   readonly now: number;
   readonly timerOpen: boolean;
   setTimerOpen(open: boolean): void;
+  /** Brings the run up to the present, in case its next wake is overdue. */
+  catchUp(): void;
   /** Starts a run in place of any other. */
   beginRun(plan: RunPlan): Promise<void>;
   command(command: Command): Promise<void>;
@@ -35,6 +37,7 @@ export function createRunSlice({ set, get }: SliceContext, timer: Timer): RunSli
     now: 0,
     timerOpen: false,
     setTimerOpen: (timerOpen) => set({ timerOpen }),
+    catchUp: () => get().run && timer.tick(),
     async beginRun(plan) {
       await timer.begin(plan);
       await remember(plan);

@@ -65,6 +65,7 @@ export function Controls({ run }: { readonly run: Run }): ReactElement {
         <Control
           name="extend"
           narrow
+          repeats
           label={t('timer.extend')}
           spokenLabel={t('timer.extendLabel')}
           disabled={state === 'waiting'}

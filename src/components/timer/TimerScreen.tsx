@@ -20,6 +20,7 @@ import { RunEnd } from './RunEnd';
 import { TopBar } from './TopBar';
 import { useLightUp } from './useLightUp';
 import { useSafelightNote } from './useSafelightNote';
+import { useTurnGuard } from './useTurnGuard';
 
 function RunView({ run }: { readonly run: Run }): ReactElement {
   const { position } = run;
@@ -65,6 +66,7 @@ function Stranded(): ReactElement {
 export function TimerScreen(): ReactElement {
   const run = useApp((state) => state.run);
   useSafelightNote();
+  useTurnGuard();
   return (
     <TextGrowth value={1.2}>
       <Frame>{run ? <RunView run={run} /> : <Stranded />}</Frame>

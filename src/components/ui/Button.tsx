@@ -41,6 +41,8 @@ interface Props {
   readonly layout?: 'row' | 'tile' | 'icon';
   /** Big enough for wet fingers. */
   readonly large?: boolean;
+  /** Takes a quick second tap of its own as meant. */
+  readonly repeats?: boolean;
   readonly disabled?: boolean;
   readonly style?: StyleProp<ViewStyle>;
   readonly testID?: string;
@@ -60,6 +62,7 @@ export function Button(props: Props): ReactElement {
       onPress={props.onPress}
       onLongPress={props.onHold}
       delayLongPress={1000}
+      repeats={props.repeats}
       disabled={disabled}
       fill={look.fill}
       pressedFill={look.pressedFill}

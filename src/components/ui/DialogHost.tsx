@@ -2,6 +2,7 @@ import {
   createContext,
   use,
   useCallback,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -9,6 +10,7 @@ import {
 import { Platform, View } from 'react-native';
 
 import { Dialog, type Question } from './Dialog';
+import { useTouchGuard } from './touch/TouchArea';
 
 type Confirm = (question: Question) => Promise<boolean>;
 
@@ -21,24 +23,33 @@ export function useConfirm(): Confirm {
 
 interface Asked {
   readonly question: Question;
-  readonly resolve: (confirmed: boolean) => void;
+  readonly answer: (confirmed: boolean) => void;
 }
 
 export function DialogHost({ children }: { readonly children: ReactNode }): ReactElement {
   const [asked, setAsked] = useState<Asked | null>(null);
+  const current = useRef<Asked | null>(null);
+  const guard = useTouchGuard();
+
   const confirm = useCallback<Confirm>(
     (question) =>
       new Promise((resolve) => {
+        const asking: Asked = {
+          question,
+          answer(confirmed) {
+            if (current.current === asking) setAsked((current.current = null));
+            resolve(confirmed);
+          },
+        };
+        current.current?.answer(false);
+        setAsked((current.current = asking));
         question.signal?.addEventListener('abort', () => {
-          setAsked((shown) => (shown?.question === question ? null : shown));
-          resolve(false);
-        });
-        setAsked((earlier) => {
-          earlier?.resolve(false);
-          return { question, resolve };
+          // A finger on its way to the dialog would land on whatever lay beneath.
+          if (current.current === asking) guard.interrupt();
+          asking.answer(false);
         });
       }),
-    [],
+    [guard],
   );
   const covered = asked !== null;
 
@@ -54,15 +65,7 @@ export function DialogHost({ children }: { readonly children: ReactNode }): Reac
       >
         {children}
       </View>
-      {asked && (
-        <Dialog
-          {...asked.question}
-          onAnswer={(confirmed) => {
-            setAsked(null);
-            asked.resolve(confirmed);
-          }}
-        />
-      )}
+      {asked && <Dialog {...asked.question} onAnswer={asked.answer} />}
     </ConfirmContext>
   );
 }

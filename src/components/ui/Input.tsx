@@ -1,10 +1,11 @@
 import { use, useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { typeScale } from '../theme/fonts';
 import { radius, space, target } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { Text, TextGrowth } from './Text';
+import { useTouchGuard } from './touch/TouchArea';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   /** What a screen reader calls the field. */
@@ -19,6 +20,7 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
 /** The box alone. `TextField` adds a visible label and the error. */
 export function Input({ label, unit, invalid, large, ...rest }: InputProps): ReactElement {
   const { colours } = useTheme();
+  const guard = useTouchGuard();
   const [focused, setFocused] = useState(false);
   const { fontFamily, fontSize } = typeScale[large ? 'display' : 'body'];
   const edge = invalid ? colours.danger : focused ? colours.accent : colours.outline;
@@ -35,6 +37,11 @@ export function Input({ label, unit, invalid, large, ...rest }: InputProps): Rea
         selectTextOnFocus={rest.inputMode === 'decimal' || rest.inputMode === 'numeric'}
         {...rest}
         onFocus={(event) => {
+          // A browser is stopped before it focuses; a phone cannot be.
+          if (Platform.OS !== 'web' && guard.ignoresTap()) {
+            guard.down(null);
+            Keyboard.dismiss();
+          }
           setFocused(true);
           rest.onFocus?.(event);
         }}

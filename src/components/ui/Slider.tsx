@@ -1,5 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
-import type { KeyboardEvent, ReactElement } from 'react';
+import { useState, type KeyboardEvent, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
 import type { Range } from '../../lib/limits';
@@ -7,6 +7,7 @@ import { target } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { Row } from './layout';
 import { Text } from './Text';
+import { useTouchGuard } from './touch/TouchArea';
 
 const ARROWS: Readonly<Record<string, number>> = {
   ArrowLeft: -1,
@@ -36,6 +37,9 @@ export function Slider({
   onDone = onChange,
 }: Props): ReactElement {
   const { colours } = useTheme();
+  const guard = useTouchGuard();
+  // The thumb follows even a tap that is ignored, and only a new slider puts it back.
+  const [ignored, setIgnored] = useState(0);
   // The library takes a value of 0 for no value, so its range is moved to start at 1.
   const shift = 1 - min;
   // The library's browser version takes no keys and names no range.
@@ -58,6 +62,7 @@ export function Slider({
         <Text variant="small">{shown ?? value}</Text>
       </Row>
       <NativeSlider
+        key={ignored}
         {...(Platform.OS === 'web' && inBrowser)}
         aria-label={label}
         accessibilityLabel={label}
@@ -65,8 +70,10 @@ export function Slider({
         maximumValue={max + shift}
         step={1}
         value={value + shift}
-        onValueChange={(next) => onChange(next - shift)}
-        onSlidingComplete={(next) => onDone(next - shift)}
+        onValueChange={(next) => guard.ignoresTap() || onChange(next - shift)}
+        onSlidingComplete={(next) =>
+          guard.ignoresTap() ? setIgnored(ignored + 1) : onDone(next - shift)
+        }
         minimumTrackTintColor={colours.accent}
         maximumTrackTintColor={colours.outline}
         thumbTintColor={colours.text}

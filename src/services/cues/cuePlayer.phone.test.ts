@@ -52,6 +52,6 @@ test('each cue has its own number of pulses, and starts at once', async () => {
   // iOS lists the wait before each pulse; Android lists the wait, then the pulse.
   const pulses = patterns.map(({ length }) => (Platform.OS === 'ios' ? length : length / 2));
   expect(pulses).toEqual([2, 1, 3, 4, 6]);
-  expect(patterns.map(([wait]) => wait)).toEqual([0, 0, 0, 0]);
+  expect(patterns.map(([wait]) => wait)).toEqual([0, 0, 0, 0, 0]);
   expect(impactAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 4 : 0);
 });

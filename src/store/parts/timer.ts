@@ -16,6 +16,7 @@ const STALL_MS = 5000;
 export interface Timer {
   restore(run: Run | null, damaged: boolean): void;
   /** Brings the run up to the present. */
+  tick(): void;
   wake(): Promise<void>;
   begin(plan: RunPlan): Promise<void>;
   command(command: Command, runId?: string): Promise<void>;
@@ -88,6 +89,7 @@ export function createTimer(context: SliceContext, { saver, alerts, speaker }: P
   presence.onChange(() => get().ready && onPresence());
 
   return {
+    tick,
     wake,
     restore(run, damaged) {
       set({ run, now: clock.now(), runUnknown: damaged, timerOpen: run !== null });
