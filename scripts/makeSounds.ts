@@ -36,7 +36,7 @@ function sample([hz, start, length]: Note, time: number): number {
 }
 
 /** 16-bit mono PCM, which both platforms accept as a notification sound. */
-function wav(notes: readonly Note[]): Buffer {
+function wav(notes: readonly Note[], gain = 1): Buffer {
   const count = Math.ceil(RATE * Math.max(...notes.map(([, start, length]) => start + length)));
   const file = Buffer.alloc(44 + count * 2);
   file.write('RIFF', 0);
@@ -49,7 +49,7 @@ function wav(notes: readonly Note[]): Buffer {
   file.writeUInt32LE(count * 2, 40);
   for (let index = 0; index < count; index += 1) {
     const level = notes.reduce((sum, note) => sum + sample(note, index / RATE), 0);
-    file.writeInt16LE(Math.round(level * 32_767), 44 + index * 2);
+    file.writeInt16LE(Math.round(level * gain * 32_767), 44 + index * 2);
   }
   return file;
 }
@@ -57,3 +57,5 @@ function wav(notes: readonly Note[]): Buffer {
 for (const [kind, notes] of Object.entries(tunes)) {
   writeFileSync(`assets/sounds/${kind}.wav`, wav(notes));
 }
+// The bed: 80 dB down and too low for a phone's speaker, but not silence, which a player may skip.
+writeFileSync('assets/sounds/bed.wav', wav([[40, 0, 4]], 1e-4));

@@ -3,8 +3,9 @@ import { getRandomBytes } from 'expo-crypto';
 import { v4 } from 'uuid';
 
 import { createNotifier } from './alerts/notifier';
+import { createWakefulness } from './awake/wakefulness';
 import { brightness } from './brightness/brightness';
-import { systemClock } from './clock';
+import { systemClock, withBeat } from './clock';
 import { createCuePlayer } from './cues/cuePlayer';
 import { readDeviceLocale } from './deviceLocale';
 import { readDeviceName } from './deviceName';
@@ -22,10 +23,12 @@ import type { Services } from './types';
 const newId = (): string => v4({ random: getRandomBytes(16) });
 
 export function createServices(): Services {
+  const clock = withBeat(systemClock);
+  const cues = createCuePlayer(clock);
   return {
     brightness,
-    clock: systemClock,
-    cues: createCuePlayer(),
+    clock,
+    cues,
     deviceName: readDeviceName(),
     exchange,
     files: namingFailures(files),
@@ -34,8 +37,9 @@ export function createServices(): Services {
     loadImaging,
     locale: readDeviceLocale(),
     newId,
-    notifier: createNotifier(systemClock),
+    notifier: createNotifier(clock),
     presence: appPresence,
     repository: createRepository(AsyncStorage, newId),
+    wakefulness: createWakefulness(clock, appPresence, cues),
   };
 }

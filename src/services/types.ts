@@ -1,4 +1,5 @@
 import type { Notifier } from './alerts/types';
+import type { Wakefulness } from './awake/types';
 import type { Brightness } from './brightness/types';
 import type { Clock } from './clock';
 import type { CuePlayer } from './cues/types';
@@ -26,4 +27,5 @@ export interface Services {
   readonly notifier: Notifier;
   readonly presence: Presence;
   readonly repository: Repository;
+  readonly wakefulness: Wakefulness;
 }

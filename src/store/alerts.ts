@@ -1,31 +1,28 @@
 import { readId } from '../lib/alerts/notification';
 import { isActive } from '../lib/timer/position';
-import type { Action, Readiness } from '../services/alerts/types';
+import type { Action, Listener, Readiness } from '../services/alerts/types';
 import type { AlertSync } from './parts/alertSync';
 import type { Timer } from './parts/timer';
 import { isSafelightOn } from './safelight';
 import type { SliceContext } from './types';
 
-/** Long enough to lock the phone. */
-export const TEST_ALERT_SEC = 6;
-
 export interface AlertsSlice {
-  /** Whether cues will sound with the app out of sight; null until that is known. */
+  /** Whether the system's alerts will ring; null until that is known. */
   readonly alerts: Readiness | 'failed' | null;
-  /** When the test alert is due; 0 if none has been sent. */
-  readonly testAlertAt: number;
+  /** An alert of the latest run came late. */
+  readonly alertsRanLate: boolean;
+  /** How many alerts the system can hold with nothing to top them up; null if something does. */
+  readonly alertRoom: number | null;
   /** Asks for permission if the system still allows asking, but never during a run. */
   askForAlerts(): Promise<void>;
   openAlertSettings(): void;
-  sendTestAlert(): Promise<void>;
 }
 
 export function createAlertsSlice(
-  { set, get, subscribe, services, log }: SliceContext,
+  { get, subscribe, services, log }: SliceContext,
   { alerts, timer, launch }: { alerts: AlertSync; timer: Timer; launch: () => Promise<void> },
 ): AlertsSlice {
-  const { notifier, presence, clock } = services;
-  const syncAlerts = alerts.sync;
+  const { notifier, presence } = services;
 
   async function onAction(action: Action): Promise<void> {
     await launch();
@@ -33,34 +30,35 @@ export function createAlertsSlice(
     await ('runId' in action ? timer.command(action.type, action.runId) : timer.wake());
   }
 
-  /** In front, the app plays the cues itself. */
-  const shouldShow = (id: string): boolean =>
-    !presence.isInFront() || (readId(id)?.kind === 'test' && !isSafelightOn(get()));
+  /** Being in front does not mean that the cue was played. */
+  const onArrival: Listener['onArrival'] = (id) => {
+    if (!presence.isInFront()) return 'show';
+    const { ready, runUnknown } = get();
+    if (ready) timer.tick();
+    const alert = readId(id);
+    if (!alert || alert.kind === 'status' || !(runUnknown || alerts.isOwed(alert))) return 'drop';
+    // A banner is white.
+    return !ready || isSafelightOn(get()) ? 'ring' : 'show';
+  };
+  notifier.listen({ onAction, onArrival });
 
-  subscribe(({ ready, settings, run, testAlertAt }, before) => {
-    if (ready && settings.language !== before.settings.language) void syncAlerts();
-    // Once the run has started, the test would be taken for a change of bath.
-    if (testAlertAt > 0 && run?.id !== before.run?.id) set({ testAlertAt: 0 });
+  subscribe(({ ready, settings }, before) => {
+    if (ready && settings.language !== before.settings.language) void alerts.sync();
   });
-
-  notifier.listen({ onAction, shouldShow });
 
   return {
     alerts: null,
-    testAlertAt: 0,
+    alertsRanLate: false,
+    alertRoom: notifier.abilities.cards > 0 ? null : notifier.abilities.alerts || null,
     async askForAlerts() {
-      await syncAlerts();
+      await alerts.sync();
       if (get().alerts !== 'unasked' || isActive(get().run)) return;
       await notifier.ask().catch(log.failure('asking for alerts'));
-      await syncAlerts();
+      await alerts.sync();
     },
     openAlertSettings() {
       const reason = get().alerts === 'inexact' ? 'inexact' : 'refused';
       void get().attempt('alerts', () => notifier.openSettings(reason));
-    },
-    sendTestAlert() {
-      set({ testAlertAt: clock.now() + TEST_ALERT_SEC * 1000 });
-      return syncAlerts();
     },
   };
 }

@@ -15,6 +15,7 @@ import { createPhotoFiles } from './parts/photoFiles';
 import { createRunSaver } from './parts/runSaver';
 import { createSpeaker } from './parts/speaker';
 import { createTimer } from './parts/timer';
+import { createVigil } from './parts/vigil';
 import { createPhotosSlice } from './photos';
 import { createProblemsSlice } from './problems';
 import { createRecipesSlice } from './recipes';
@@ -33,21 +34,25 @@ export function createAppStore(services: Services): AppStore {
   const log = createLog(services, get);
   const context: SliceContext = { set, get, subscribe, services, i18n, log };
 
+  services.presence.onChange(() => set({ inFront: services.presence.isInFront() }));
+
   const keeper = createKeeper(context);
   const photoFiles = createPhotoFiles(context, keeper);
   const saver = createRunSaver(context, keeper);
-  const alerts = createAlertSync(context);
-  const speaker = createSpeaker(context);
-  const timer = createTimer(context, { saver, alerts, speaker });
+  const vigil = createVigil(context);
+  const alerts = createAlertSync(context, vigil);
+  const speaker = createSpeaker(context, { vigil, alerts });
+  const timer = createTimer(context, { saver, alerts, speaker, vigil });
   const backlight = createBacklight(context);
   const launch = createLaunch(context, { keeper, saver, timer, backlight });
 
   // Filled in without `set`, since subscribers expect a whole state before each change.
   Object.assign(get(), {
     ready: false,
+    inFront: services.presence.isInFront(),
     ...createAlertsSlice(context, { alerts, timer, launch }),
     ...createBackupSlice(context, { keeper, saver }),
-    ...createCuesSlice(speaker),
+    ...createCuesSlice(context, { speaker, vigil, alerts }),
     ...createLibrarySlice(context, { keeper, launch }),
     ...createPhotosSlice(context, photoFiles),
     ...createProblemsSlice(context),

@@ -8,8 +8,10 @@ export interface RunSlice {
   readonly run: Run | null;
   /** There may be a run that could not be read. Its alerts are then all that is left of it. */
   readonly runUnknown: boolean;
-  /** The moment that `run` and the screen describe. Moves on each second of the countdown. */
+  /** The moment that `run` and the screen describe. Moves on each second of the countdown, in front. */
   readonly now: number;
+  /** The clock was set to another time during this step, which has kept its length. */
+  readonly clockChanged: boolean;
   readonly timerOpen: boolean;
   setTimerOpen(open: boolean): void;
   /** Brings the run up to the present, in case its next wake is overdue. */
@@ -35,6 +37,7 @@ export function createRunSlice({ set, get }: SliceContext, timer: Timer): RunSli
     run: null,
     runUnknown: true,
     now: 0,
+    clockChanged: false,
     timerOpen: false,
     setTimerOpen: (timerOpen) => set({ timerOpen }),
     catchUp: () => get().run && timer.tick(),

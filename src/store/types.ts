@@ -31,6 +31,7 @@ export type AppState = AlertsSlice &
   SettingsSlice & {
     /** Whether launching has found out what it can. Until then the screen stays black. */
     readonly ready: boolean;
+    readonly inFront: boolean;
   };
 
 export interface AppStore extends Omit<StoreApi<AppState>, 'setState'> {

@@ -10,7 +10,9 @@ import { StatusLine } from '../ui/StatusLine';
 export function AlertsBanner(): ReactElement | null {
   const { t } = useTranslation();
   const lightUp = useLightUp();
-  const alerts = useApp((state) => state.alerts);
+  const alerts = useApp((state) =>
+    state.alerts === 'ready' && state.alertsRanLate ? 'late' : state.alerts,
+  );
   const command = useApp((state) => state.command);
   const openSettings = useApp((state) => state.openAlertSettings);
   if (alerts === null || alerts === 'ready') return null;
@@ -23,7 +25,7 @@ export function AlertsBanner(): ReactElement | null {
   return (
     <StatusLine
       icon={BellOff}
-      onPress={alerts === 'tabOnly' || alerts === 'failed' ? undefined : open}
+      onPress={['refused', 'unasked', 'inexact'].includes(alerts) ? open : undefined}
       testID="alerts-banner"
     >
       {t(`alerts.banner.${alerts === 'unasked' ? 'refused' : alerts}`)}

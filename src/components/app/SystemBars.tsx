@@ -34,11 +34,21 @@ function useAndroidBars(hidden: boolean): void {
   }, [hidden, logFailure]);
 }
 
-/** iOS asks the newest native screen whether to hide the home indicator, so this is an empty one. */
-function HiddenHomeIndicator(): ReactElement {
+/**
+ * iOS asks the newest native screen about its status bar and home indicator, so this is an empty
+ * one. The call that hides the bar for the whole app is deprecated, and may do nothing in iOS 27.
+ */
+function IosBars({ hidden }: { readonly hidden: boolean }): ReactElement {
   return (
     <ScreenStack aria-hidden pointerEvents="none" style={styles.speck}>
-      <ScreenStackItem screenId="safelight" homeIndicatorHidden headerConfig={{ hidden: true }} />
+      <ScreenStackItem
+        screenId="bars"
+        statusBarHidden={hidden}
+        statusBarStyle="light"
+        statusBarAnimation="none"
+        homeIndicatorHidden={hidden}
+        headerConfig={{ hidden: true }}
+      />
     </ScreenStack>
   );
 }
@@ -47,11 +57,11 @@ function HiddenHomeIndicator(): ReactElement {
 export function SystemBars(): ReactElement {
   const { safelight } = useTheme();
   useAndroidBars(safelight);
-  return (
-    <>
-      <StatusBar style="light" hidden={safelight} />
-      {safelight && Platform.OS === 'ios' && <HiddenHomeIndicator />}
-    </>
+  return Platform.OS === 'ios' ? (
+    // Made anew at each change, so that it is the newest.
+    <IosBars key={String(safelight)} hidden={safelight} />
+  ) : (
+    <StatusBar style="light" hidden={safelight} />
   );
 }
 

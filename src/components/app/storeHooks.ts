@@ -16,7 +16,17 @@ export function useAppStore(): AppStore {
 
 /** Re-renders when the selected value changes; objects and arrays are compared one level deep. */
 export function useApp<Value>(select: (state: AppState) => Value): Value {
-  return useStore(useAppStore(), useShallow(select));
+  const store = useAppStore();
+  const inSight = useMemo(
+    () => ({
+      ...store,
+      // Nothing is drawn out of sight. The return to the app is itself a change.
+      subscribe: (listener: Parameters<AppStore['subscribe']>[0]) =>
+        store.subscribe((state, before) => state.inFront && listener(state, before)),
+    }),
+    [store],
+  );
+  return useStore(inSight, useShallow(select));
 }
 
 /** Something about the run at this moment; undefined when there is no run. */

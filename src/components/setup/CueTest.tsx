@@ -2,6 +2,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { RunPlan } from '../../lib/timer/commands';
 import { cueKinds } from '../../lib/timer/cueKinds';
 import { AlertsReadiness } from '../alerts/AlertsReadiness';
 import { useApp } from '../app/storeHooks';
@@ -10,7 +11,7 @@ import { Row, Section } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
-export function CueTest(): ReactElement {
+export function CueTest({ plan }: { readonly plan?: RunPlan }): ReactElement {
   const { t } = useTranslation();
   const playCue = useApp((state) => state.playCue);
   const soundOff = useApp((state) => state.soundOff);
@@ -33,7 +34,7 @@ export function CueTest(): ReactElement {
         ))}
       </Row>
       {soundOff && <Notice kind="warning">{t('timer.soundOff')}</Notice>}
-      <AlertsReadiness />
+      <AlertsReadiness plan={plan} />
     </Section>
   );
 }

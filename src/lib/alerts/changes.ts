@@ -1,3 +1,4 @@
+import { ALERT_DELAY_MS } from './live';
 import { readId, type Identity, type Notification } from './notification';
 
 /** The ids that the system holds for later, and those that it is showing. */
@@ -6,60 +7,85 @@ export interface Held {
   readonly shown: readonly string[];
 }
 
+/** `hasten` rings an alert now that the system is still holding. */
 export type Change =
   | { readonly type: 'schedule'; readonly notification: Notification }
-  | { readonly type: 'cancel' | 'dismiss'; readonly id: string };
+  | { readonly type: 'cancel' | 'dismiss' | 'hasten'; readonly id: string };
 
-interface Options {
+export interface Options {
   readonly now: number;
-  /** Alerts due by this moment are spent: the app played them, or the user has acted since. */
-  readonly spentUntil: number;
+  readonly inFront: boolean;
+  /** Whether the app may still play a cue that is due. */
+  readonly live: boolean;
+  /** Whether the alert of a cue that has fallen due is still wanted. */
+  readonly isOwed: (alert: Identity) => boolean;
   /** The most that may be pending at once. */
   readonly room: number;
+  /** Whether the system's alarms can run late. */
+  readonly runsLate: boolean;
   /** Schedules again what the system claims to hold, whose alarms may be gone or inexact. */
   readonly rearm: boolean;
 }
 
-/** An ordinary alarm can come this long after its time. */
-const LATE_MS = 60_000;
+/** An alert that has not rung this long after its time is late. */
+export const GRACE_MS = 2000;
+/** To someone who is looking at the timer, a cue this old says less than the screen does. */
+const OUTDATED_IN_FRONT_MS = 60_000;
+/** Dismissing an alert cuts its sound short. */
+const RINGING_MS = ALERT_DELAY_MS + GRACE_MS + 5000;
 
-const isStepEnd = ({ kind }: Identity): boolean => kind === 'change';
 const own = (ids: readonly string[]): Identity[] => ids.flatMap((id) => readId(id) ?? []);
 
-/**
- * The changes that make the system match the plan, in order. Step ends come first, in case the
- * process dies partway. An unchanged plan needs none.
- */
-export function changesFor(plan: readonly Notification[], held: Held, options: Options): Change[] {
-  const { now, spentUntil, room, rearm } = options;
-  const [scheduled, shown] = [own(held.scheduled), own(held.shown)];
-  const due = [...scheduled, ...shown].filter(
-    ({ kind, at }) => kind !== 'status' && at > spentUntil && at <= now,
-  );
-  const newest = Math.max(...due.map(({ at }) => at));
-  const kept = new Set(
-    [...plan, ...due.filter(({ at }) => at === newest || at > now - LATE_MS)].map(({ id }) => id),
-  );
-  const present = new Set([...(rearm ? [] : held.scheduled), ...held.shown]);
+/** Step ends come first, in case the process dies partway. */
+function stepEndsAndOthers<Item extends Identity>(items: readonly Item[]): [Item[], Item[]] {
+  return [items.filter(({ stepEnd }) => stepEnd), items.filter(({ stepEnd }) => !stepEnd)];
+}
 
-  const missing = plan.filter(({ id }) => !present.has(id));
-  const stale = scheduled.filter(({ id }) => !kept.has(id));
-  const [staleEnds, staleOthers] = [
-    stale.filter(isStepEnd),
-    stale.filter((each) => !isStepEnd(each)),
-  ];
-  const missingEnds = missing.filter(isStepEnd);
+/** How long after its time an alert still has not rung. */
+export const overdueMs = ({ at }: Identity, now: number): number => now - at - ALERT_DELAY_MS;
+
+/** Of the alerts whose cues are past, the ones that stay and the ones to ring now. */
+function dueAlerts(held: Held, options: Options): { kept: Identity[]; late: Identity[] } {
+  const { now, inFront, live, isOwed, runsLate } = options;
+  const isDue = (each: Identity): boolean =>
+    each.kind !== 'status' && each.at <= now && isOwed(each);
+  const waiting = own(held.scheduled).filter(
+    (each) => isDue(each) && !(inFront && now - each.at > OUTDATED_IN_FRONT_MS),
+  );
+  // Android can silence an alert while an earlier one shows, so only the newest stays for long.
+  const rung = own(held.shown).filter(isDue);
+  const newest = inFront ? Infinity : Math.max(...rung.map(({ at }) => at));
+  const showing = rung.filter(({ at }) => at === newest || now - at < RINGING_MS);
+  // In Fallback this wake may be the last for a while, and nobody else will sound the cue.
+  const isLate = (each: Identity): boolean =>
+    runsLate && !held.shown.includes(each.id) && (!live || overdueMs(each, now) >= GRACE_MS);
+  return { kept: [...waiting, ...showing], late: waiting.filter(isLate) };
+}
+
+/** The changes that make the system match the plan, in order. An unchanged plan needs none. */
+export function changesFor(plan: readonly Notification[], held: Held, options: Options): Change[] {
+  const { now, room, rearm } = options;
+  const due = dueAlerts(held, options);
+  const kept = new Set([...plan, ...due.kept].map(({ id }) => id));
+  const isStale = ({ id }: Identity): boolean => !kept.has(id);
+  const present = new Set([...(rearm ? [] : held.scheduled), ...held.shown]);
+  const scheduled = own(held.scheduled);
+
+  const [staleEnds, staleOthers] = stepEndsAndOthers(scheduled.filter(isStale));
+  const [missingEnds, others] = stepEndsAndOthers(plan.filter(({ id }) => !present.has(id)));
   // An iPhone silently drops what does not fit, so make room for the step ends before adding them.
   const excess = Math.max(0, scheduled.length - staleEnds.length + missingEnds.length - room);
 
-  const cancel = ({ id }: Identity): Change => ({ type: 'cancel', id });
+  const to =
+    (type: 'cancel' | 'dismiss' | 'hasten') =>
+    ({ id }: Identity): Change => ({ type, id });
   const schedule = (notification: Notification): Change => ({ type: 'schedule', notification });
-  const others = missing.filter((each) => !isStepEnd(each));
   return [
-    ...[...staleEnds, ...staleOthers.slice(0, excess)].map(cancel),
+    ...[...staleEnds, ...staleOthers.slice(0, excess)].map(to('cancel')),
     ...missingEnds.map(schedule),
-    ...shown.filter(({ id }) => !kept.has(id)).map(({ id }): Change => ({ type: 'dismiss', id })),
-    ...staleOthers.slice(excess).map(cancel),
+    ...own(held.shown).filter(isStale).map(to('dismiss')),
+    ...stepEndsAndOthers(due.late).flat().map(to('hasten')),
+    ...staleOthers.slice(excess).map(to('cancel')),
     // The status that is due now goes before the later cues, since someone is looking at it.
     ...[...others.filter(({ at }) => at <= now), ...others.filter(({ at }) => at > now)].map(
       schedule,

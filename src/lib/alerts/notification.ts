@@ -1,14 +1,19 @@
 import { alertKinds, type AlertKind } from '../timer/cueKinds';
 
 /** `test` is the trial alert in run setup. `status` is silent and only shows the time. */
-type Kind = AlertKind | 'test' | 'status';
+const kinds = [...alertKinds, 'test', 'status'] as const;
+export type Kind = AlertKind | 'test' | 'status';
 
 export interface Content {
   readonly kind: Kind;
-  /** When to show it. One that is already due is shown at once. */
+  /** The moment that it is about: for an alert, that of its cue. */
   readonly at: number;
+  /** When to show it. One that is already due is shown at once. */
+  readonly showAt: number;
   readonly title: string;
   readonly body: string;
+  /** A change of bath that is not a reminder. */
+  readonly stepEnd?: boolean;
   readonly runId?: string;
   readonly action?: 'pause' | 'resume';
   /** When a status is replaced by the next, and so should remove itself. */
@@ -27,17 +32,27 @@ function hash(text: string): string {
   return value.toString(36);
 }
 
+const STEP_END = ':end';
+
 /** The id follows from the content, so a list of ids says all that the system holds. */
 export function identify(content: Content): Notification {
-  return { ...content, id: `${content.kind}:${content.at}:${hash(JSON.stringify(content))}` };
+  const { kind, at, stepEnd } = content;
+  const id = `${kind}:${at}:${hash(JSON.stringify(content))}${stepEnd ? STEP_END : ''}`;
+  return { ...content, id };
 }
 
-export interface Identity extends Pick<Content, 'kind' | 'at'> {
+export interface Identity extends Pick<Content, 'kind' | 'at' | 'stepEnd'> {
   readonly id: string;
 }
 
-/** Null for an id that this app did not make. */
+/** Null for an id that this app did not make. Those of format version 1 begin the same way. */
 export function readId(id: string): Identity | null {
-  const match = new RegExp(`^(${alertKinds.join('|')}|test|status):(\\d+):`).exec(id);
-  return match && { id, kind: match[1] as Kind, at: Number(match[2]) };
+  const [name, at] = id.split(':');
+  const kind = kinds.find((each) => each === name);
+  return kind && Number(at) > 0
+    ? { id, kind, at: Number(at), stepEnd: id.endsWith(STEP_END) }
+    : null;
 }
+
+/** Names a cue, and every alert for it whatever its words. */
+export const cueKey = ({ kind, at }: { kind: string; at: number }): string => `${kind}:${at}`;

@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 
 import { formatDuration, type Format } from '../format';
 import type { Position, Run } from '../schema/run';
-import type { Cue } from '../timer/cues';
 import { countdown } from '../timer/describe';
-import { afterStep, stepAt, type Running } from '../timer/position';
+import { afterStep, isPouring, stepAt, type Running } from '../timer/position';
+import type { AlertCue } from './choose';
 import type { Content } from './notification';
 
 export interface Words {
@@ -21,7 +21,10 @@ function timeLeft(run: Run, position: Position, at: number): string {
 /** What to say of a run that stands at `position`, at the moment `at`. */
 export function statusText(run: Run, position: Position, at: number, { t, format }: Words): Text {
   const step = stepAt(run, position.stepIndex).name;
-  const about = { runId: run.id, title: step };
+  const about = {
+    runId: run.id,
+    title: isPouring(position) ? t('timer.prompts.pour', { step }) : step,
+  };
   switch (position.state) {
     case 'running': {
       const values = { time: timeLeft(run, position, at), end: format.time(position.stepEndsAt) };
@@ -52,10 +55,12 @@ export function cardText(run: Run, step: Running, words: Words): Text {
   return { ...statusText(run, step, step.stepEndsAt, words), body };
 }
 
-export function alertText(run: Run, { kind, at, position: step }: Cue, words: Words): Text {
-  const position = kind === 'change' && step.state === 'running' ? afterStep(run, step) : step;
+/** An alert tells where the run stands once its cue has sounded. */
+export function alertText(run: Run, { kind, at, position: before }: AlertCue, words: Words): Text {
+  const ends = before.state === 'running' && before.stepEndsAt === at;
+  const position = ends ? afterStep(run, before) : before;
   const text = statusText(run, position, at, words);
-  return position.state === 'running' && kind !== 'rest' && kind !== 'paused'
-    ? { ...text, title: words.t(`alerts.titles.${kind}`, { step: text.title }) }
-    : text;
+  if (position.state !== 'running' && position.state !== 'paused') return text;
+  const step = stepAt(run, position.stepIndex).name;
+  return { ...text, title: `${words.t(`cues.${kind}`)} · ${step}` };
 }

@@ -1,5 +1,5 @@
 import type { Position, Run } from '../schema/run';
-import { afterStep, endsBath, positionsAhead, type Running } from './position';
+import { afterStep, isBathEnd, positionsAhead, type Running } from './position';
 
 function shiftPosition(position: Position, ms: number): Position {
   switch (position.state) {
@@ -46,7 +46,7 @@ function bathsEnded(run: Run, now: number): Running[] {
   const ended: Running[] = [];
   for (const position of positionsAhead(run)) {
     if (position.state !== 'running' || position.stepEndsAt > now) break;
-    if (!position.pouring && endsBath(run, position.stepIndex)) ended.push(position);
+    if (isBathEnd(run, position)) ended.push(position);
   }
   return ended;
 }

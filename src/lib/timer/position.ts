@@ -31,6 +31,11 @@ export function endsBath(run: Course, index: number): boolean {
   return !run.stepsSnapshot[index + 1]?.staysInBath;
 }
 
+/** Whether this is a step, counting down, that ends in a change of bath. */
+export function isBathEnd(run: Course, position: Position): position is Running {
+  return position.state === 'running' && !position.pouring && endsBath(run, position.stepIndex);
+}
+
 /** Whether the film is in developer during this step. */
 export function isInDeveloper(run: Course, index: number): boolean {
   const { kind, staysInBath } = stepAt(run, index);

@@ -3,6 +3,7 @@ import {
   AndroidAudioUsage,
   AndroidImportance,
   AndroidNotificationVisibility,
+  getAllScheduledNotificationsAsync,
   getNotificationChannelsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -47,6 +48,22 @@ async function isAnyCueSilenced(): Promise<boolean> {
   );
 }
 
+/** Rings at `date`, or at once. */
+async function ring(
+  { id, title, body }: { id: string; title: string | null; body: string | null },
+  cue: AlertKind,
+  date: number | null,
+): Promise<void> {
+  const channelId = channelOf(cue);
+  await scheduleNotificationAsync({
+    identifier: id,
+    // Android 7 has no channels, and takes the sound and vibration from here.
+    content: { title, body, sound: `${cue}.wav`, vibrate: [0, ...vibrationPattern(cue)] },
+    trigger:
+      date === null ? { channelId } : { type: SchedulableTriggerInputTypes.DATE, date, channelId },
+  });
+}
+
 export function createNotifier(clock: Clock): Notifier {
   const cards = createStatusCards(clock);
   const ownerOf = (id: string): Pick<Notifier, 'cancel' | 'dismiss'> =>
@@ -76,24 +93,25 @@ export function createNotifier(clock: Clock): Notifier {
     async held() {
       const [alerts, status] = await Promise.all([systemAlerts.held(), cards?.held()]);
       return {
+        ...alerts,
         scheduled: [...alerts.scheduled, ...(status?.scheduled ?? [])],
         shown: [...new Set([...alerts.shown, ...(status?.shown ?? [])])],
       };
     },
     async schedule(notification) {
-      const { id, kind, at, title, body } = notification;
+      const { kind, showAt } = notification;
       if (kind === 'status') return cards?.schedule(notification);
-      const cue = soundOf(kind);
-      await scheduleNotificationAsync({
-        identifier: id,
-        // Android 7 has no channels, and takes the sound and vibration from here.
-        content: { title, body, sound: `${cue}.wav`, vibrate: [0, ...vibrationPattern(cue)] },
-        trigger: {
-          type: SchedulableTriggerInputTypes.DATE,
-          date: Math.max(at, clock.now() + TOO_SOON_MS),
-          channelId: channelOf(cue),
-        },
-      });
+      await ring(notification, soundOf(kind), Math.max(showAt, clock.now() + TOO_SOON_MS));
+    },
+    async hasten(id) {
+      const kind = readId(id)?.kind;
+      const held = (await getAllScheduledNotificationsAsync()).find(
+        ({ identifier }) => identifier === id,
+      );
+      if (!held || !kind || kind === 'status') return;
+      // In this order, a kill in between costs a repeat, and not the cue.
+      await ring({ id, ...held.content }, soundOf(kind), null);
+      await systemAlerts.cancel(id);
     },
     cancel: (id) => ownerOf(id).cancel(id),
     dismiss: (id) => ownerOf(id).dismiss(id),

@@ -24,9 +24,9 @@ export function createNotifier(clock: Clock): Notifier {
         ]);
       }
     },
-    async schedule({ id, kind, at, title, body, runId, action }) {
+    async schedule({ id, kind, showAt, title, body, runId, action }) {
       // iOS cuts the time to a whole second, which would make the alert early.
-      const date = Math.ceil(at / 1000) * 1000;
+      const date = Math.ceil(showAt / 1000) * 1000;
       const now = clock.now();
       await scheduleNotificationAsync({
         identifier: id,
@@ -40,7 +40,7 @@ export function createNotifier(clock: Clock): Notifier {
             : { sound: `${soundOf(kind)}.wav`, interruptionLevel: 'timeSensitive' }),
         },
         trigger:
-          at <= now
+          showAt <= now
             ? null
             : {
                 type: SchedulableTriggerInputTypes.DATE,

@@ -1,18 +1,16 @@
-import { TurboModuleRegistry } from 'react-native';
 import notifee, {
   AlarmType,
-  AndroidDefaults,
   AndroidImportance,
   AndroidNotificationSetting,
-  AndroidVisibility,
   EventType,
   TriggerType,
   type Event,
   type Notification as Card,
 } from 'react-native-notify-kit';
 
-import type { Notification } from '../../lib/alerts/notification';
+import { readId, type Notification } from '../../lib/alerts/notification';
 import type { Clock } from '../clock';
+import { asHtml, hasNotifyKit, QUIET, QUIET_CHANNEL } from './notifyKit';
 import { actionFor, TOO_SOON_MS } from './systemAlerts';
 import type { Labels, Notifier } from './types';
 
@@ -23,11 +21,9 @@ export interface StatusCards extends Shared {
   openAlarmSettings(): Promise<void>;
 }
 
-const CHANNEL = 'status-1';
-
-/** notify-kit reads every text as HTML. */
-const asHtml = (text: string): string =>
-  text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`);
+const CHANNEL = 'status-2';
+/** Its importance was LOW, which a Pixel hides on the lock screen, and cannot be raised. */
+const OLD_CHANNEL = 'status-1';
 
 function cardFor(notification: Notification, shownAt: number, labels?: Labels): Card {
   const { id, title, body, runId, action, until, clock } = notification;
@@ -37,17 +33,10 @@ function cardFor(notification: Notification, shownAt: number, labels?: Labels): 
     body: asHtml(body),
     data: runId ? { runId } : {},
     android: {
+      ...QUIET,
       channelId: CHANNEL,
-      smallIcon: 'notification_icon',
-      visibility: AndroidVisibility.PUBLIC,
-      ongoing: true,
-      autoCancel: false,
-      onlyAlertOnce: true,
-      // Before Android 8 there are no channels, and these keep the card quiet and its light off.
-      importance: AndroidImportance.LOW,
-      defaults: [AndroidDefaults.LIGHTS],
-      lights: ['#000000', 1, 1],
-      pressAction: { id: 'default', launchActivity: 'default' },
+      // Android would otherwise fold it away with the alerts.
+      groupId: CHANNEL,
       ...(action &&
         labels && { actions: [{ title: asHtml(labels[action]), pressAction: { id: action } }] }),
       ...(until !== undefined && { timeoutAfter: Math.max(1, until - shownAt) }),
@@ -62,7 +51,7 @@ function cardFor(notification: Notification, shownAt: number, labels?: Labels): 
 
 /** Android's silent card with a countdown that the system draws. Null without the native part. */
 export function createStatusCards(clock: Clock): StatusCards | null {
-  if (!TurboModuleRegistry.get('NotifeeApiModule')) return null;
+  if (!hasNotifyKit()) return null;
   /** Showing a card raises the same event as its alarm does, and must not lead to another sync. */
   const shownByApp = new Set<string>();
   let labels: Labels | undefined;
@@ -72,8 +61,9 @@ export function createStatusCards(clock: Clock): StatusCards | null {
       async function handle({ type, detail: { notification, pressAction } }: Event): Promise<void> {
         if (type === EventType.PRESS || type === EventType.ACTION_PRESS) {
           await onAction(actionFor(pressAction?.id, notification?.data?.runId));
-        } else if (type === EventType.DELIVERED && !shownByApp.delete(notification?.id ?? '')) {
-          await onAction({ type: 'wake' });
+        } else if (type === EventType.DELIVERED) {
+          const id = notification?.id ?? '';
+          if (readId(id) && !shownByApp.delete(id)) await onAction({ type: 'wake' });
         }
       }
       notifee.onBackgroundEvent(handle);
@@ -82,14 +72,12 @@ export function createStatusCards(clock: Clock): StatusCards | null {
     async prepare(newLabels) {
       labels = newLabels;
       await notifee.createChannel({
+        ...QUIET_CHANNEL,
         id: CHANNEL,
         name: labels.status,
-        importance: AndroidImportance.LOW,
-        visibility: AndroidVisibility.PUBLIC,
-        lights: false,
-        vibration: false,
-        badge: false,
+        importance: AndroidImportance.DEFAULT,
       });
+      await notifee.deleteChannel(OLD_CHANNEL);
     },
     async exactAlarmsOff() {
       const { android } = await notifee.getNotificationSettings();
@@ -103,14 +91,14 @@ export function createStatusCards(clock: Clock): StatusCards | null {
     },
     async schedule(notification) {
       const now = clock.now();
-      if (notification.at <= now) {
+      if (notification.showAt <= now) {
         shownByApp.add(notification.id);
         await notifee.displayNotification(cardFor(notification, now, labels));
         return;
       }
-      await notifee.createTriggerNotification(cardFor(notification, notification.at, labels), {
+      await notifee.createTriggerNotification(cardFor(notification, notification.showAt, labels), {
         type: TriggerType.TIMESTAMP,
-        timestamp: Math.max(notification.at, now + TOO_SOON_MS),
+        timestamp: Math.max(notification.showAt, now + TOO_SOON_MS),
         alarmManager: { type: AlarmType.SET_ALARM_CLOCK },
       });
     },

@@ -1,6 +1,7 @@
 import { openSettings } from 'expo-linking';
 import {
   addNotificationResponseReceivedListener,
+  AndroidNotificationPriority,
   cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
   dismissNotificationAsync,
@@ -12,6 +13,7 @@ import {
   setNotificationHandler,
   type NotificationResponse,
 } from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import type { Content } from '../../lib/alerts/notification';
 import type { AlertKind } from '../../lib/timer/cueKinds';
@@ -31,14 +33,16 @@ export function actionFor(button: string | undefined, runId: unknown): Action {
     : { type: 'open' };
 }
 
-function listen({ onAction, shouldShow }: Listener): void {
+function listen({ onAction, onArrival }: Listener): void {
   setNotificationHandler({
     async handleNotification({ request }) {
-      const show = shouldShow(request.identifier);
+      const arrival = onArrival(request.identifier);
       return {
-        shouldShowBanner: show,
-        shouldShowList: show,
-        shouldPlaySound: show,
+        shouldShowBanner: arrival === 'show',
+        shouldShowList: arrival !== 'drop',
+        shouldPlaySound: arrival !== 'drop',
+        // Android 7 would otherwise pop it up.
+        priority: AndroidNotificationPriority.DEFAULT,
         shouldSetBadge: false,
       };
     },
@@ -74,6 +78,13 @@ export const systemAlerts: Omit<Notifier, 'abilities' | 'forgetsAlarms' | 'prepa
       return {
         scheduled: scheduled.map(({ identifier }) => identifier),
         shown: shown.map(({ request }) => request.identifier),
+        shownAt: Object.fromEntries(
+          // iOS gives seconds, and Android milliseconds.
+          shown.map(({ request, date }) => [
+            request.identifier,
+            date * (Platform.OS === 'ios' ? 1000 : 1),
+          ]),
+        ),
       };
     },
     cancel: (id) => cancelScheduledNotificationAsync(id),

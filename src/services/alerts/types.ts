@@ -16,8 +16,8 @@ export type Labels = Readonly<Record<'pause' | 'resume' | AlertKind | 'status', 
 export interface Listener {
   /** The process may be stopped as soon as this resolves. */
   onAction(action: Action): Promise<void>;
-  /** Asked when a notification arrives while the app is running. */
-  shouldShow(id: string): boolean;
+  /** Asked when an alert arrives with the app in front. `ring` sounds it but draws nothing. */
+  onArrival(id: string): 'show' | 'ring' | 'drop';
 }
 
 export interface Notifier {
@@ -29,8 +29,11 @@ export interface Notifier {
   readiness(): Promise<Readiness>;
   ask(): Promise<void>;
   openSettings(reason: Readiness): Promise<void>;
-  held(): Promise<Held>;
+  /** `shownAt` says when the system showed each alert. */
+  held(): Promise<Held & { readonly shownAt?: Readonly<Record<string, number>> }>;
   schedule(notification: Notification): Promise<void>;
   cancel(id: string): Promise<void>;
   dismiss(id: string): Promise<void>;
+  /** Rings a scheduled alert now. Only where alarms can run late. */
+  hasten?(id: string): Promise<void>;
 }

@@ -1,11 +1,13 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { setAudioModeAsync } from 'expo-audio';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { Platform, Vibration } from 'react-native';
 
 import { cueKinds, type CueKind } from '../../lib/timer/cueKinds';
 import { cuePulses, vibrationPattern } from '../../lib/timer/pulses';
+import type { Clock } from '../clock';
 import { sounds } from './sounds';
 import type { CuePlayer } from './types';
+import { createVoice, type Voice } from './voice';
 
 /** An iPhone's pulses all last 400 ms, and its pattern lists the times from one to the next. */
 function iosPattern(kind: CueKind): number[] {
@@ -13,33 +15,26 @@ function iosPattern(kind: CueKind): number[] {
   return Array.from({ length: count - 1 }, () => Math.max(onMs, 400) + offMs);
 }
 
-export function createCuePlayer(): CuePlayer {
-  const players: Partial<Record<CueKind, AudioPlayer>> = {};
-  // Without `keepAudioSessionActive`, iOS shuts the session after each cue and starts the next late.
-  const playerOf = (kind: CueKind): AudioPlayer =>
-    (players[kind] ??= createAudioPlayer(sounds[kind], { keepAudioSessionActive: true }));
+export function createCuePlayer(clock: Clock): CuePlayer {
+  const voices: Partial<Record<CueKind, Voice>> = {};
+  const voiceOf = (kind: CueKind): Voice => (voices[kind] ??= createVoice(sounds[kind], clock));
   let modeSet = false;
 
   async function prepare(): Promise<void> {
-    cueKinds.forEach(playerOf);
+    cueKinds.forEach(voiceOf);
     if (modeSet) return;
     await setAudioModeAsync({
       playsInSilentMode: true,
       interruptionMode: 'mixWithOthers',
-      shouldPlayInBackground: false,
+      // Otherwise locking the phone would pause a cue, and unlocking it would play the rest.
+      shouldPlayInBackground: true,
     });
     modeSet = true;
   }
 
   return {
-    playsOutOfSight: false,
     prepare,
-    async sound(kind) {
-      await prepare();
-      const player = playerOf(kind);
-      if (player.currentTime > 0) await player.seekTo(0);
-      player.play();
-    },
+    sound: async (kind) => voiceOf(kind)(prepare()),
     async vibrate(kind) {
       const ios = Platform.OS === 'ios';
       // iOS ignores a pattern while another is under way.

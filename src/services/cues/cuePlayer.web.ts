@@ -12,7 +12,6 @@ export function createCuePlayer(): CuePlayer {
     (players[kind] ??= new Audio(Asset.fromModule(sounds[kind]).uri));
 
   return {
-    playsOutOfSight: true,
     async prepare() {
       cueKinds.forEach(playerOf);
       if (!navigator.userActivation.hasBeenActive) {
@@ -26,7 +25,8 @@ export function createCuePlayer(): CuePlayer {
       await player.play();
     },
     async vibrate(kind) {
-      navigator.vibrate(vibrationPattern(kind));
+      // Safari and Firefox have none.
+      navigator.vibrate?.(vibrationPattern(kind));
     },
   };
 }

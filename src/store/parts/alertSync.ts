@@ -1,89 +1,163 @@
-import { changesFor } from '../../lib/alerts/changes';
-import { identify, type Notification } from '../../lib/alerts/notification';
+import { changesFor, GRACE_MS, type Change } from '../../lib/alerts/changes';
+import { ALERT_DELAY_MS } from '../../lib/alerts/live';
+import {
+  cueKey,
+  identify,
+  readId,
+  type Identity,
+  type Notification,
+} from '../../lib/alerts/notification';
 import { planNotifications } from '../../lib/alerts/plan';
 import { createFormat } from '../../lib/format';
-import { coalesced } from '../../lib/serialQueue';
-import { advance } from '../../lib/timer/advance';
-import type { Readiness } from '../../services/alerts/types';
+import { alertKinds } from '../../lib/timer/cueKinds';
+import type { Cue } from '../../lib/timer/cues';
+import type { Labels, Readiness } from '../../services/alerts/types';
 import type { SliceContext } from '../types';
+import { createAlertWatch } from './alertWatch';
+import { persistently } from './persistently';
+import type { Vigil } from './vigil';
 
 export interface AlertSync {
-  /** Makes the system's notifications match the run. Nothing else schedules or cancels. */
+  /** Makes the system's notifications match the run. Nothing else schedules. */
   sync(): Promise<void>;
-  /** The app has played, or the user has seen past, every alert due by now. */
-  markSpent(): void;
+  /** The app has played this cue, so its alert goes, at once. */
+  spend(cue: Cue): Promise<void>;
+  /** The user or the clock has changed the run, so no alert for an earlier moment is wanted. */
+  outdate(): void;
+  /** Whether the alert of a cue that has fallen due is still wanted. */
+  isOwed(alert: Identity): boolean;
 }
 
-export function createAlertSync({ set, get, services, i18n, log }: SliceContext): AlertSync {
+export function createAlertSync(context: SliceContext, vigil: Vigil): AlertSync {
+  const { set, get, services, i18n, log } = context;
   const { notifier, clock, presence } = services;
   const { t } = i18n;
-  let spentUntil = 0;
+  const watch = createAlertWatch(context);
+  const played = new Set<string>();
+  /** The ids of the alerts that the system holds, as of the latest sync. */
+  let known: readonly string[] = [];
+  let [outdatedUntil, hastenedAt] = [0, -Infinity];
   let leftAt: number | null = null;
   let labelledIn: string | undefined;
   /** The readiness under which every alarm was last set, in this process. */
   let armedWhen: Readiness | undefined;
+  let cancelCheck: (() => void) | undefined;
 
   async function label(): Promise<void> {
     if (labelledIn === i18n.language) return;
     const language = i18n.language;
     await notifier.prepare({
+      ...Object.fromEntries(alertKinds.map((kind) => [kind, t(`cues.${kind}`)])),
       pause: t('timer.pause'),
       resume: t('timer.resume'),
-      agitate: t('cues.agitate'),
-      drain: t('cues.drain'),
-      change: t('cues.change'),
-      paused: t('cues.paused'),
       status: t('alerts.statusChannel'),
-    });
+    } as Labels);
     labelledIn = language;
   }
 
-  function plan(now: number): Notification[] {
-    const { run, settings, deviceLocale, testAlertAt } = get();
+  /** As of the run's own `now`, since a cue after that is still to be played. */
+  function plan(): Notification[] {
+    const { run, now, settings, deviceLocale, lockedTest } = get();
     const words = { t, format: createFormat({ ...settings, ...deviceLocale }) };
-    const test = { title: t('alerts.testTitle'), body: t('alerts.testBody') };
-    return [
-      ...(run
-        ? planNotifications({ run: advance(run, now), now, leftAt }, notifier.abilities, words)
-        : []),
-      ...(testAlertAt > now ? [identify({ ...test, kind: 'test', at: testAlertAt })] : []),
-    ];
+    const planned = run ? planNotifications({ run, now, leftAt }, notifier.abilities, words) : [];
+    if (!lockedTest || lockedTest.alertAt <= clock.now()) return planned;
+    const text = { title: t('alerts.testTitle'), body: t('alerts.testBody') };
+    const [showAt, at] = [lockedTest.alertAt, lockedTest.alertAt - ALERT_DELAY_MS];
+    return [...planned, identify({ ...text, kind: 'test', at, showAt })];
   }
 
-  async function sync(): Promise<Readiness | 'failed'> {
-    await label();
-    const readiness = await notifier.readiness();
-    if (readiness === 'tabOnly' || get().runUnknown) return readiness;
-    const held = await notifier.held();
-    const now = clock.now();
-    const inFront = presence.isInFront();
-    leftAt = inFront ? null : (leftAt ?? now);
-    if (inFront || get().run?.position.state === 'paused') spentUntil = now;
+  function isOwed(alert: Identity): boolean {
+    const { run, lockedTest } = get();
+    if (alert.kind === 'test') return lockedTest !== null;
+    if (!run || played.has(cueKey(alert))) return false;
+    // What the stored run shows of the user's last action, for a process that did not see it.
+    const actedAt = run.movedAt === run.turnedAt ? run.startedAt : run.movedAt;
+    const happened = !alert.stepEnd || alert.at <= (run.turnedAt ?? 0) || alert.at > get().now;
+    return happened && alert.at > Math.max(outdatedUntil, actedAt);
+  }
 
+  async function make(change: Change): Promise<void> {
+    if (change.type === 'schedule') {
+      if (!played.has(cueKey(change.notification))) await notifier.schedule(change.notification);
+    } else if (change.type === 'hasten') {
+      hastenedAt = clock.uptime();
+      await notifier.hasten?.(change.id);
+    } else if (change.type === 'cancel' || clock.uptime() - hastenedAt > ALERT_DELAY_MS) {
+      // An old alert that has only just been rung is left to finish.
+      await notifier[change.type](change.id);
+    }
+  }
+
+  /** While the app is awake, it sees to it that an alert which is due does ring. */
+  function checkLater(pending: readonly Identity[], now: number): void {
+    const due = pending.filter((each) => each.kind !== 'status' && each.at <= now && isOwed(each));
+    const waits = due.map(({ at }) => at + ALERT_DELAY_MS + GRACE_MS - now).filter((ms) => ms > 0);
+    cancelCheck?.();
+    if (waits.length > 0) cancelCheck = clock.after(Math.min(...waits), () => void sync());
+  }
+
+  async function match(readiness: Readiness): Promise<void> {
+    const held = await notifier.held();
+    const [now, inFront] = [clock.now(), presence.isInFront()];
+    watch.see(held);
+    leftAt = inFront ? null : (leftAt ?? now);
     // A start with no screen comes from an alarm, which shows that the alarms are still there.
     const rearm = notifier.forgetsAlarms && inFront && armedWhen !== readiness;
-    const room = notifier.abilities.alerts + notifier.abilities.cards;
     // Where only a sound or a channel is off, the other alerts still do some good.
-    const wanted = readiness === 'unasked' ? [] : plan(now);
-    let failed = false;
-    for (const change of changesFor(wanted, held, { now, spentUntil, room, rearm })) {
-      // One refusal must not cost the alerts after it.
-      await (
-        change.type === 'schedule'
-          ? notifier.schedule(change.notification)
-          : notifier[change.type](change.id)
-      ).catch(() => (failed = true));
-    }
-    if (rearm && !failed) armedWhen = readiness;
-    return failed && readiness === 'ready' ? 'failed' : readiness;
+    const wanted = readiness === 'unasked' ? [] : plan();
+    known = [...held.scheduled, ...wanted.map(({ id }) => id)];
+    const changes = changesFor(wanted, held, {
+      now,
+      inFront,
+      isOwed,
+      rearm,
+      live: vigil.isLive(),
+      room: notifier.abilities.alerts + notifier.abilities.cards,
+      runsLate: notifier.hasten !== undefined,
+    });
+    checkLater(
+      held.scheduled.flatMap((id) => readId(id) ?? []),
+      now,
+    );
+
+    // One refusal must not cost the alerts after it.
+    const failures: unknown[] = [];
+    for (const change of changes) await make(change).catch((error) => failures.push(error));
+    if (failures.length > 0) throw failures[0];
+    if (rearm) armedWhen = readiness;
   }
 
+  const sync = persistently(context, { doing: 'setting alerts' }, async () => {
+    let readiness: Readiness = 'ready';
+    let failed = true;
+    try {
+      await label();
+      readiness = await notifier.readiness();
+      // A run that could not be read is not known to be over, so nothing is cancelled.
+      if (readiness !== 'tabOnly' && !get().runUnknown) await match(readiness);
+      failed = false;
+    } finally {
+      const alerts = failed && readiness === 'ready' ? 'failed' : readiness;
+      if (alerts !== get().alerts) {
+        log.note(`alerts ${alerts}`);
+        set({ alerts });
+      }
+    }
+  });
+
   return {
-    sync: coalesced(async () =>
-      set({ alerts: await sync().catch((e) => (log.failure('alerts')(e), 'failed' as const)) }),
-    ),
-    markSpent() {
-      spentUntil = clock.now();
+    sync,
+    isOwed,
+    outdate() {
+      outdatedUntil = clock.now();
+      played.clear();
+    },
+    async spend(cue) {
+      // Noted first, so that a sync which is under way cannot put the alert back.
+      played.add(cueKey(cue));
+      const ids = new Set(known.filter((id) => id.startsWith(`${cueKey(cue)}:`)));
+      for (const id of ids) await notifier.cancel(id).catch(log.failure('cancelling an alert'));
+      await sync();
     },
   };
 }

@@ -1,34 +1,81 @@
+import { spendsAlert, whoSounds } from '../../lib/alerts/live';
 import type { CueKind } from '../../lib/timer/cueKinds';
+import type { Cue } from '../../lib/timer/cues';
 import type { SliceContext } from '../types';
+import type { AlertSync } from './alertSync';
+import type { Vigil } from './vigil';
+
+/** After a long absence, the log keeps this many of the cues that passed. */
+const MOST_LOGGED = 60;
 
 export interface Speaker {
   prepare(): void;
-  play(kind: CueKind): void;
+  /** Plays a cue that has no alert, if the app is Live. Resolves to whether it was heard to start. */
+  play(kind: CueKind): Promise<boolean>;
+  /** Sounds the newest of the cues that have fallen due, or leaves it to its alert. */
+  announce(due: readonly Cue[]): void;
 }
 
-export function createSpeaker({ set, subscribe, services, log }: SliceContext): Speaker {
-  const { cues } = services;
+export function createSpeaker(
+  { set, get, subscribe, services, log }: SliceContext,
+  { vigil, alerts }: { vigil: Vigil; alerts: AlertSync },
+): Speaker {
+  const { cues, clock, presence } = services;
 
-  function watch(attempt: Promise<void>): void {
-    attempt.then(
-      () => set({ soundOff: false }),
-      (error: unknown) => {
-        log.failure('sound')(error);
-        set({ soundOff: true });
-      },
+  async function succeeds(attempt: Promise<void>): Promise<boolean> {
+    const soundOff = await attempt.then(
+      () => false,
+      (error: unknown) => (log.failure('sound')(error), true),
     );
+    if (soundOff !== get().soundOff) set({ soundOff });
+    return !soundOff;
+  }
+
+  function sound(kind: CueKind): Promise<boolean> {
+    const sounded = succeeds(cues.sound(kind));
+    cues.vibrate(kind).catch(log.failure('vibration'));
+    return sounded;
+  }
+
+  function note({ kind, at }: Pick<Cue, 'kind' | 'at'>, outcome: string): void {
+    log.note(`cue ${kind} due ${new Date(at).toISOString()}: ${outcome}`);
+    // Out of sight the app may be killed at any moment, and that is when the log matters.
+    if (!presence.isInFront()) void log.save();
+  }
+
+  /** Resolves to whether it was played. */
+  async function playAndNote(cue: Pick<Cue, 'kind' | 'at'>): Promise<boolean> {
+    const lateMs = clock.now() - cue.at;
+    const played = await sound(cue.kind);
+    const confirmedMs = clock.now() - cue.at;
+    note(cue, played ? `app, ${lateMs} ms late, confirmed at ${confirmedMs}` : 'the app failed');
+    return played;
   }
 
   // In a browser, the tap that changed the run has also allowed sound.
   subscribe(({ run, soundOff }, before) => {
-    if (soundOff && run !== before.run) watch(cues.prepare());
+    if (soundOff && run !== before.run) void succeeds(cues.prepare());
   });
 
   return {
-    prepare: () => watch(cues.prepare()),
-    play(kind) {
-      watch(cues.sound(kind));
-      cues.vibrate(kind).catch(log.failure('vibration'));
+    prepare: () => void succeeds(cues.prepare()),
+    play: async (kind) => vigil.isLive() && playAndNote({ kind, at: clock.now() }),
+    announce(due) {
+      const [now, live] = [clock.now(), vigil.isLive()];
+      const alertsOn = get().alerts === 'ready';
+      for (const cue of due.slice(-MOST_LOGGED)) {
+        const who = whoSounds(cue, { now, alertsOn, live: live && cue === due.at(-1) });
+        if (who === 'app') {
+          void playAndNote(cue).then((played) =>
+            played && spendsAlert(cue, presence.isInFront()) ? alerts.spend(cue) : alerts.sync(),
+          );
+        } else {
+          note(
+            cue,
+            `left to ${who === 'alert' ? 'its alert' : 'nobody'}, seen ${now - cue.at} ms late`,
+          );
+        }
+      }
     },
   };
 }

@@ -74,6 +74,11 @@ export const timer = {
   took: 'Dauer',
   temperature: 'Temperatur',
   journal: 'Ins Journal eintragen',
+  clockChanged: 'Uhr verstellt. Der Schritt stimmt weiter.',
+  span: {
+    hours: '{{hours}} h {{minutes}} min',
+    days: '{{days}} Tg. {{hours}} h',
+  },
 };
 
 export const safelight = {
@@ -83,14 +88,13 @@ export const safelight = {
   unlock: 'Halten',
   unlockLabel: 'Zum Entsperren eine Sekunde halten',
   notDimmed: 'Nicht gedimmt. Helligkeit senken.',
-  stranded:
-    'Es ließ sich keine Entwicklung wiederherstellen. Der Bildschirm bleibt rot, bis du es änderst.',
+  stranded: 'Der Raum ist vielleicht noch dunkel. Der Bildschirm bleibt rot, bis du es änderst.',
   offTitle: 'Rotlicht ausschalten?',
   offBody: 'Der Bildschirm wird hell. Schließe vorher die Dose.',
   off: 'Licht an',
   stay: 'Rot bleiben',
   noteTitle: 'Kein Bildschirm ist sicher für Film',
   noteBody:
-    'Selbst dieses Rot verschleiert gewöhnlichen Schwarzweiß- und Farbfilm. Spule ihn in völliger Dunkelheit ein.\n\nAnrufe, der Sperrbildschirm und Hinweise auf dem gesperrten Telefon können das Display trotzdem erhellen.',
+    'Selbst dieses Rot verschleiert gewöhnlichen Schwarzweiß- und Farbfilm. Eine Dose wird daher in völliger Dunkelheit geladen und bleibt geschlossen.\n\nAnrufe, der Sperrbildschirm und Hinweise auf dem gesperrten Telefon können das Display trotzdem erhellen.',
   understood: 'Verstanden',
 };

@@ -74,6 +74,11 @@ export const timer = {
   took: 'Took',
   temperature: 'Temperature',
   journal: 'Add to journal',
+  clockChanged: 'Clock changed. The step is unaffected.',
+  span: {
+    hours: '{{hours}} h {{minutes}} min',
+    days: '{{days}} d {{hours}} h',
+  },
 };
 
 export const safelight = {
@@ -83,13 +88,13 @@ export const safelight = {
   unlock: 'Hold',
   unlockLabel: 'Hold for one second to unlock',
   notDimmed: 'Cannot dim. Lower the brightness.',
-  stranded: 'No run could be restored. The screen stays red until you say so.',
+  stranded: 'The room may still be dark, so the screen stays red until you say so.',
   offTitle: 'Switch safelight off?',
   offBody: 'The screen will light up. Close the tank first.',
   off: 'Light up',
   stay: 'Stay red',
   noteTitle: 'No screen is safe for film',
   noteBody:
-    'Even this red fogs ordinary black-and-white and colour film. Load the tank in total darkness.\n\nCalls, the lock screen and alerts on a locked phone can still light the display.',
+    'Even this red fogs ordinary black-and-white and colour film, so a tank must be loaded in total darkness and stay closed.\n\nCalls, the lock screen and alerts on a locked phone can still light the display.',
   understood: 'Understood',
 };

@@ -74,6 +74,11 @@ export const timer = {
   took: 'Duración',
   temperature: 'Temperatura',
   journal: 'Añadir al diario',
+  clockChanged: 'Cambió la hora. El paso no se altera.',
+  span: {
+    hours: '{{hours}} h {{minutes}} min',
+    days: '{{days}} d {{hours}} h',
+  },
 };
 
 export const safelight = {
@@ -83,13 +88,13 @@ export const safelight = {
   unlock: 'Mantén',
   unlockLabel: 'Mantén un segundo para desbloquear',
   notDimmed: 'No se pudo atenuar. Baja el brillo.',
-  stranded: 'No se pudo recuperar ningún revelado. La pantalla sigue en rojo hasta que tú decidas.',
+  stranded: 'Puede que el cuarto siga a oscuras. La pantalla sigue en rojo hasta que tú decidas.',
   offTitle: '¿Apagar la luz de seguridad?',
   offBody: 'La pantalla se iluminará. Cierra antes el tanque.',
   off: 'Iluminar',
   stay: 'Seguir en rojo',
   noteTitle: 'Ninguna pantalla es segura para la película',
   noteBody:
-    'Incluso este rojo vela la película normal de blanco y negro y de color. Carga el tanque en oscuridad total.\n\nLas llamadas, la pantalla de bloqueo y las alertas con el teléfono bloqueado aún pueden iluminarla.',
+    'Incluso este rojo vela la película normal, en blanco y negro o color: el tanque se carga en oscuridad total y permanece cerrado.\n\nLas llamadas, la pantalla de bloqueo y las alertas con el móvil bloqueado aún pueden encender la pantalla.',
   understood: 'Entendido',
 };

@@ -74,6 +74,11 @@ export const timer = {
   took: 'Durée',
   temperature: 'Température',
   journal: 'Ajouter au journal',
+  clockChanged: 'Heure modifiée. L’étape reste juste.',
+  span: {
+    hours: '{{hours}} h {{minutes}} min',
+    days: '{{days}} j {{hours}} h',
+  },
 };
 
 export const safelight = {
@@ -83,13 +88,14 @@ export const safelight = {
   unlock: 'Maintenir',
   unlockLabel: 'Maintenir une seconde pour déverrouiller',
   notDimmed: 'Non atténué. Baissez la luminosité.',
-  stranded: 'Aucun développement n’a pu être repris. L’écran reste rouge jusqu’à votre décision.',
+  stranded:
+    'La pièce est peut-être encore dans le noir. L’écran reste rouge jusqu’à votre décision.',
   offTitle: 'Quitter la lumière inactinique ?',
   offBody: 'L’écran va s’éclairer. Fermez d’abord la cuve.',
   off: 'Éclairer',
   stay: 'Rester en rouge',
   noteTitle: 'Aucun écran n’est sûr pour le film',
   noteBody:
-    'Même ce rouge voile les films noir et blanc et couleur courants. Chargez la cuve dans le noir complet.\n\nLes appels, l’écran verrouillé et ses alertes peuvent encore éclairer l’écran.',
+    'Même ce rouge voile les films ordinaires, noir et blanc ou couleur : une cuve se charge dans le noir complet et reste fermée.\n\nLes appels, l’écran de verrouillage et les alertes sur un téléphone verrouillé peuvent encore allumer l’écran.',
   understood: 'Compris',
 };

@@ -74,6 +74,11 @@ export const timer = {
   took: 'Durata',
   temperature: 'Temperatura',
   journal: 'Aggiungi al diario',
+  clockChanged: 'Ora cambiata. La fase resta esatta.',
+  span: {
+    hours: '{{hours}} h {{minutes}} min',
+    days: '{{days}} g {{hours}} h',
+  },
 };
 
 export const safelight = {
@@ -83,13 +88,14 @@ export const safelight = {
   unlock: 'Tieni',
   unlockLabel: 'Tieni premuto un secondo per sbloccare',
   notDimmed: 'Non attenuato. Riduci la luminosità.',
-  stranded: 'Nessuno sviluppo è stato ripristinato. Lo schermo resta rosso finché non decidi tu.',
+  stranded:
+    'La stanza potrebbe essere ancora al buio. Lo schermo resta rosso finché non decidi tu.',
   offTitle: 'Spegnere la luce di sicurezza?',
   offBody: 'Lo schermo si illuminerà. Prima chiudi la tank.',
   off: 'Illumina',
   stay: 'Resta in rosso',
   noteTitle: 'Nessuno schermo è sicuro per la pellicola',
   noteBody:
-    'Anche questo rosso vela le normali pellicole in bianco e nero e a colori. Carica la tank nel buio totale.\n\nChiamate, schermata di blocco e avvisi a telefono bloccato possono comunque accendere lo schermo.',
+    'Anche questo rosso vela le normali pellicole in bianco e nero e a colori: la tank si carica al buio totale e resta chiusa.\n\nChiamate, schermata di blocco e avvisi a telefono bloccato possono comunque accendere lo schermo.',
   understood: 'Ho capito',
 };

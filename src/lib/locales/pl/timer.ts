@@ -74,6 +74,11 @@ export const timer = {
   took: 'Czas trwania',
   temperature: 'Temperatura',
   journal: 'Dodaj do dziennika',
+  clockChanged: 'Zmieniono zegar. Etap bez zmian.',
+  span: {
+    hours: '{{hours}} godz. {{minutes}} min',
+    days: '{{days}} d. {{hours}} godz.',
+  },
 };
 
 export const safelight = {
@@ -84,13 +89,13 @@ export const safelight = {
   unlockLabel: 'Trzymaj przez sekundę, aby odblokować',
   notDimmed: 'Nie przyciemniono. Zmniejsz jasność.',
   stranded:
-    'Nie udało się przywrócić wywoływania. Ekran pozostanie czerwony, dopóki nie zdecydujesz.',
+    'W pomieszczeniu może być nadal ciemno. Ekran pozostanie czerwony, dopóki nie zdecydujesz.',
   offTitle: 'Wyłączyć czerwone światło?',
   offBody: 'Ekran się rozjaśni. Najpierw zamknij koreks.',
   off: 'Rozjaśnij',
   stay: 'Zostaw czerwień',
   noteTitle: 'Żaden ekran nie jest bezpieczny dla filmu',
   noteBody:
-    'Nawet ta czerwień zaświetla zwykły film czarno-biały i barwny. Ładuj koreks w całkowitej ciemności.\n\nPołączenia, ekran blokady i alerty na zablokowanym telefonie nadal mogą rozświetlić ekran.',
+    'Nawet ta czerwień zaświetla zwykły film czarno-biały i barwny, więc koreks ładuje się w całkowitej ciemności i trzyma zamknięty.\n\nPołączenia, ekran blokady i alerty na zablokowanym telefonie nadal mogą rozświetlić ekran.',
   understood: 'Rozumiem',
 };

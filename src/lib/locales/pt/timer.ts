@@ -74,6 +74,11 @@ export const timer = {
   took: 'Duração',
   temperature: 'Temperatura',
   journal: 'Adicionar ao diário',
+  clockChanged: 'O relógio mudou. A etapa não muda.',
+  span: {
+    hours: '{{hours}} h {{minutes}} min',
+    days: '{{days}} d {{hours}} h',
+  },
 };
 
 export const safelight = {
@@ -83,13 +88,13 @@ export const safelight = {
   unlock: 'Segure',
   unlockLabel: 'Segure por um segundo para destravar',
   notDimmed: 'Não escureceu. Baixe o brilho.',
-  stranded: 'Nenhuma revelação pôde ser restaurada. A tela fica vermelha até você decidir.',
+  stranded: 'O quarto ainda pode estar escuro. A tela fica vermelha até você decidir.',
   offTitle: 'Desligar a luz de segurança?',
   offBody: 'A tela vai clarear. Feche o tanque antes.',
   off: 'Clarear',
   stay: 'Ficar no vermelho',
   noteTitle: 'Nenhuma tela é segura para o filme',
   noteBody:
-    'Mesmo este vermelho vela filmes comuns em preto e branco e coloridos. Carregue o tanque na escuridão total.\n\nChamadas, a tela de bloqueio e alertas com o celular bloqueado ainda podem acender a tela.',
+    'Até este vermelho vela filme comum, preto e branco ou colorido: o tanque é carregado no escuro total e fica fechado.\n\nChamadas, a tela de bloqueio e alertas com o celular bloqueado ainda podem acender a tela.',
   understood: 'Entendi',
 };

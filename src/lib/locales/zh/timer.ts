@@ -74,6 +74,11 @@ export const timer = {
   took: '用时',
   temperature: '温度',
   journal: '记入日志',
+  clockChanged: '时钟已更改，本步不受影响。',
+  span: {
+    hours: '{{hours}} 小时 {{minutes}} 分钟',
+    days: '{{days}} 天 {{hours}} 小时',
+  },
 };
 
 export const safelight = {
@@ -83,13 +88,13 @@ export const safelight = {
   unlock: '长按',
   unlockLabel: '长按一秒解锁',
   notDimmed: '无法调暗，请手动降低亮度。',
-  stranded: '未能恢复冲洗。屏幕将保持红色，直到你确认。',
+  stranded: '房间可能仍是暗的，屏幕将保持红色，直到你确认。',
   offTitle: '关闭安全灯？',
   offBody: '屏幕将变亮。请先盖好显影罐。',
   off: '亮屏',
   stay: '保持红色',
   noteTitle: '任何屏幕对胶片都不安全',
   noteBody:
-    '即使是这种红光，也会使普通黑白和彩色胶片产生灰雾。请在全黑环境中装罐。\n\n来电、锁屏界面和锁屏时的通知仍可能点亮屏幕。',
+    '即使这种红光也会使普通黑白和彩色胶片灰雾，因此须在全黑中装罐并保持密闭。\n\n来电、锁屏界面以及锁屏时的通知仍可能点亮屏幕。',
   understood: '知道了',
 };
