@@ -40,7 +40,8 @@ export function createCuesSlice(
     vigil.hold('test', { service: false, bed: false });
   }
 
-  async function playTestCue(test: LockedTest, at: number): Promise<void> {
+  async function playTestCue(test: LockedTest): Promise<void> {
+    const at = test.alertAt - (TEST_SEC.alert - TEST_SEC.app) * 1000;
     const circumstances = { now: clock.now(), live: vigil.isLive(), alertsOn: true };
     const locked = !presence.isInFront();
     const inTime = whoSounds({ kind: 'agitate', at }, circumstances) === 'app';
@@ -48,6 +49,14 @@ export function createCuesSlice(
     const appCue = played ? (locked ? 'played' : 'notLocked') : 'silent';
     if (get().lockedTest === test) set({ lockedTest: { ...test, appCue } });
   }
+
+  // Timeouts stand still while a phone sleeps.
+  presence.onChange(() => {
+    const { lockedTest } = get();
+    if (lockedTest?.appCue !== 'ahead' || clock.now() < lockedTest.alertAt) return;
+    stopTest();
+    set({ lockedTest: { ...lockedTest, appCue: 'silent' } });
+  });
 
   subscribe(({ run, lockedTest }, before) => {
     if (!lockedTest || !run || run.id === before.run?.id) return;
@@ -68,7 +77,7 @@ export function createCuesSlice(
       const test: LockedTest = { alertAt: now + TEST_SEC.alert * 1000, appCue: 'ahead' };
       for (const cancel of timeouts) cancel();
       timeouts = [
-        clock.after(TEST_SEC.app * 1000, () => void playTestCue(test, now + TEST_SEC.app * 1000)),
+        clock.after(TEST_SEC.app * 1000, () => void playTestCue(test)),
         // Asleep again before the alert, which must ring with no help from the app.
         clock.after((TEST_SEC.app + 2) * 1000, stopTest),
       ];

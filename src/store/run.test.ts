@@ -106,29 +106,76 @@ test('a relaunch opens the timer, replays no cue and keeps the undo', async () =
 test('coming back from the background replays no cue, and tells what ended', async () => {
   const app = await running();
   app.device.setInFront(false);
-  app.clock.freeze(481_000);
+  app.clock.freeze(482_000);
   app.device.setInFront(true);
   await pass(app, 0);
   expect(heard(app)).toEqual(['agitate']);
-  expect(shown(app)).toBe('0:29');
+  expect(shown(app)).toBe('0:28');
   expect(app.state().run?.missed).toMatchObject({ stepIndex: 0, lastIndex: 0 });
 });
 
-test('a busy moment delays a cue but does not lose it', async () => {
+test.each([
+  [1500, 'ready', true],
+  [1501, 'ready', false],
+  [5000, 'tabOnly', true],
+  [5001, 'tabOnly', false],
+] as const)(
+  'a cue that is %d ms late, with alerts %s, is played: %s',
+  async (ms, state, played) => {
+    const app = await launchApp();
+    app.services.notifier.state = state;
+    await app.state().beginRun(plan());
+    await pass(app, 59_000);
+    app.clock.freeze(1000 + ms);
+    await pass(app, 0);
+    expect(heard(app)).toEqual(['agitate', 'rest', ...(played ? ['agitate'] : [])]);
+  },
+);
+
+test.each([-3_600_000, 120_000])(
+  'setting the clock by %d ms leaves the step its length',
+  async (ms) => {
+    const app = await running();
+    await pass(app, 300_000);
+    app.clock.adjust(ms);
+    await pass(app, 60_000);
+    expect([shown(app), app.state().clockChanged]).toEqual(['2:00', true]);
+    expect(shown(await app.relaunch(60_000))).toBe('1:00');
+  },
+);
+
+test('across a sleep the wall clock is trusted', async () => {
   const app = await running();
-  await pass(app, 59_000);
-  app.clock.freeze(3000);
-  await pass(app, 0);
-  expect(heard(app)).toEqual(['agitate', 'rest', 'agitate']);
+  app.device.setInFront(false);
+  app.clock.adjust(120_000);
+  app.device.setInFront(true);
+  expect([shown(app), app.state().clockChanged]).toEqual(['6:00', false]);
 });
 
-test('setting the clock back adds no time to the step', async () => {
-  const app = await running();
-  await pass(app, 300_000);
-  app.clock.adjust(-3_600_000);
-  await pass(app, 61_000);
-  expect(shown(app)).toBe('2:00');
-  expect(shown(await app.relaunch(60_000))).toBe('1:00');
+test('a run whose clock is set, either way and at any time, sounds and shows the same', async () => {
+  const changes = fc.array(fc.constantFrom(0, 0, 1000, -1000, 120_000, -86_400_000), {
+    minLength: 10,
+  });
+  await fc.assert(
+    fc.asyncProperty(plans, scripts, changes, async (runPlan, script, offsets) => {
+      const [steady, reset] = [await running(runPlan), await running(runPlan)];
+      const facts = (app: App) => [
+        shown(app),
+        heard(app),
+        app.state().run?.position.stepIndex,
+        app.state().run?.missed,
+      ];
+      for (const [index, [ms, command]] of script.entries()) {
+        reset.clock.adjust(offsets[index]!);
+        for (const app of [steady, reset]) {
+          await pass(app, ms);
+          await app.state().command(command);
+        }
+        expect(facts(reset)).toEqual(facts(steady));
+      }
+    }),
+    { numRuns: 150 },
+  );
 });
 
 test('+30 s that makes room for an agitation calls for it', async () => {

@@ -2,7 +2,10 @@
 import { hold, ios, native, nativeWrite, ownedBy, system, type Item } from './system';
 
 export * from 'expo-notifications/build/NotificationChannelManager.types';
-export { SchedulableTriggerInputTypes } from 'expo-notifications/build/Notifications.types';
+export {
+  AndroidNotificationPriority,
+  SchedulableTriggerInputTypes,
+} from 'expo-notifications/build/Notifications.types';
 
 export const requestOf = ({ id, payload }: Item) => ({ identifier: id, content: payload });
 
@@ -17,9 +20,12 @@ export const clearLastNotificationResponse = () => (system.lastResponse = null);
 
 export const getPermissionsAsync = native(() => ({
   granted: !ios || system.granted,
-  status: system.granted ? 'granted' : 'denied',
-  canAskAgain: false,
+  status: system.granted ? 'granted' : system.canAsk ? 'undetermined' : 'denied',
+  canAskAgain: system.canAsk,
 }));
+export const requestPermissionsAsync = native(() => {
+  if (system.canAsk) Object.assign(system, { granted: system.allows, canAsk: false });
+});
 export const getNotificationChannelsAsync = native(() => [...system.channels.values()]);
 export const setNotificationChannelAsync = native((id: string, channel: object) => {
   system.channels.set(id, { id, ...channel, ...system.channels.get(id) });
@@ -33,6 +39,7 @@ export const getAllScheduledNotificationsAsync = native(() =>
 );
 export const getPresentedNotificationsAsync = native(() =>
   [...system.shown.values()].map((item) => ({
+    date: (item.shownAt ?? 0) / (ios ? 1000 : 1),
     request:
       item.library === 'expo'
         ? requestOf(item)
@@ -48,14 +55,18 @@ export const dismissNotificationAsync = nativeWrite((id: string) => {
 
 export const scheduleNotificationAsync = nativeWrite((request: Item['payload']) => {
   const { identifier: id, content, trigger } = request;
-  const at = !trigger ? system.now : ios ? Math.floor(trigger.date / 1000) * 1000 : trigger.date;
-  if (trigger && at <= system.now) {
+  const at = !trigger?.date
+    ? system.now
+    : ios
+      ? Math.floor(trigger.date / 1000) * 1000
+      : trigger.date;
+  if (trigger?.date && at <= system.now) {
     if (ios) throw new Error('time interval must be greater than 0');
     return;
   }
   const channel = system.channels.get(trigger?.channelId);
   const sound = ios ? (content.sound ?? 'default') || null : (channel?.sound ?? 'default');
-  hold({
+  const item: Item = {
     id,
     library: 'expo',
     at,
@@ -66,5 +77,8 @@ export const scheduleNotificationAsync = nativeWrite((request: Item['payload']) 
     sound,
     buttons: (system.categories.get(content.categoryIdentifier) ?? []).map((a) => a.identifier),
     payload: content,
-  });
+  };
+  // With no date it is shown at once, and an alarm under the same id stays set.
+  if (trigger?.date) hold(item);
+  else system.arriving.push(item);
 });

@@ -11,7 +11,7 @@ export * from 'react-native-notify-kit/dist/types/Notification.js';
 export * from 'react-native-notify-kit/dist/types/NotificationAndroid.js';
 export * from 'react-native-notify-kit/dist/types/Trigger.js';
 
-const fromHtml = (html: string) =>
+const fromHtml = (html = '') =>
   html.replace(/<[^>]*>/g, '').replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code));
 
 function card(notification: object, at: number, lateMs = 0): Item {
@@ -44,6 +44,20 @@ export function display(item: Item) {
   raise(EventType.DELIVERED, item);
 }
 
+/** The call resolves before the service has started, and even if it never does. */
+function startService(item: Item) {
+  if (!system.inFront) throw new Error('startForegroundService() not allowed');
+  raise(EventType.DELIVERED, item);
+  if (system.refusesService || system.service !== 'down') return;
+  system.service = 'starting';
+  const run = () => {
+    if (system.service !== 'starting') return;
+    system.service = 'up';
+    system.handlers.service?.(item.payload as never);
+  };
+  system.later.push({ at: system.now + 80, run });
+}
+
 export default {
   onForegroundEvent: (handler: () => void) => (system.handlers.foreground = handler),
   onBackgroundEvent: (handler: () => void) => (system.handlers.background = handler),
@@ -52,13 +66,20 @@ export default {
     const valid = validateChannel(channel);
     system.channels.set(valid.id, valid);
   }),
+  deleteChannel: native((id: string) => system.channels.delete(id)),
+  registerForegroundService: (runner: () => void) => (system.handlers.service = runner),
+  stopForegroundService: native(() => {
+    system.service = 'down';
+  }),
   getTriggerNotificationIds: native(() => ownedBy(system.pending, 'notifee').map(({ id }) => id)),
   getDisplayedNotifications: native(() =>
     [...system.shown.values()].map(({ id, library }) => ({ id: library === 'notifee' ? id : '0' })),
   ),
-  displayNotification: nativeWrite((notification: object) =>
-    display(card(notification, system.now)),
-  ),
+  displayNotification: nativeWrite((notification: object) => {
+    const item = card(notification, system.now);
+    if (item.payload.android.asForegroundService) startService(item);
+    else display(item);
+  }),
   createTriggerNotification: nativeWrite((notification: object, trigger: never) => {
     const { timestamp, alarmManager } = validateTrigger(trigger) as Item['payload'];
     const onTime = alarmManager?.type === AlarmType.SET_ALARM_CLOCK;

@@ -16,17 +16,28 @@ async function openSetup() {
   await press('recipe-start');
 }
 
-test('setup asks for permission, and its test plays a cue and sends an alert', async () => {
-  const { services, device } = await appWith('unasked');
+test('setup asks for permission, tells how cues will sound, and says what its test did', async () => {
+  const { services, clock } = await appWith('unasked');
   expect(services.notifier.calls).toEqual([]);
   await openSetup();
   expect(services.notifier.calls).toEqual(['ask']);
-  expect(screen.getByText('Background alerts are ready.')).toBeVisible();
+  expect(screen.getByText(/only alerts give cues.* Background alerts are ready.$/)).toBeVisible();
 
-  fireEvent.press(screen.getByText('Send a test alert'));
+  fireEvent.press(screen.getByText('Test with the phone locked'));
   await act(settled);
-  expect(device.sounded).toHaveLength(1);
+  expect(screen.getByText(/^Lock the phone now/)).toBeVisible();
   expect([...services.notifier.pending.values()]).toMatchObject([{ kind: 'test' }]);
+  await act(async () => clock.run(6000));
+  expect(
+    screen.getByText(/^The phone was not locked.* The falling notes are the alert/),
+  ).toBeVisible();
+});
+
+test('setup says when a recipe has more cues than the alerts can hold', async () => {
+  await appWith('ready');
+  await openSetup();
+  fireEvent.changeText(screen.getAllByTestId('setup-minutes')[0]!, '90');
+  expect(screen.getByText(/more cues than alerts can hold.* only 55:00/)).toBeVisible();
 });
 
 test('nothing asks for permission during a run', async () => {

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Navigator } from '../navigation/Navigator';
 import { useTheme } from '../theme/ThemeContext';
@@ -19,17 +19,20 @@ function Tabs({ hidden }: { readonly hidden: boolean }): ReactElement | null {
 
 /**
  * The timer stands outside the navigator, so a relaunch draws it and nothing else. Tabs that have
- * been opened wait behind it with whatever was typed in them, except in safelight.
+ * been opened wait behind it with whatever was typed in them.
  */
 export function Screens(): ReactElement {
   const { safelight } = useTheme();
   const showTimer = useApp((state) => state.timerOpen) || safelight;
   const [tabsOpened, setTabsOpened] = useState(false);
   if (!showTimer && !tabsOpened) setTabsOpened(true);
+  useEffect(() => {
+    if (showTimer) Keyboard.dismiss();
+  }, [showTimer]);
 
   return (
     <>
-      {tabsOpened && !safelight && <Tabs hidden={showTimer} />}
+      {tabsOpened && <Tabs hidden={showTimer} />}
       {showTimer && <TimerScreen />}
     </>
   );

@@ -46,7 +46,7 @@ export function SetupScreen({ route }: StaticScreenProps<{ recipeId: string }>):
         <BatchSection {...section} />
         <TimesSection {...section} onSaved={({ id }) => setRecipeId(id)} />
         <DuringSection />
-        <CueTest />
+        <CueTest plan={section.setup.plan.value} />
       </Scroll>
     </Page>
   );

@@ -1,11 +1,10 @@
+import Clock from 'lucide-react-native/icons/clock';
 import Sun from 'lucide-react-native/icons/sun';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { Run } from '../../lib/schema/run';
-import { isActive } from '../../lib/timer/position';
 import { AlertsBanner } from '../alerts/AlertsBanner';
 import { ErrorMessage } from '../app/ErrorMessage';
 import { useApp } from '../app/storeHooks';
@@ -20,9 +19,15 @@ function DeviceStatus({ active }: { readonly active: boolean }): ReactElement {
   const { t } = useTranslation();
   const soundOff = useApp((state) => state.soundOff);
   const dimmingFailed = useApp((state) => state.dimmingFailed);
+  const clockChanged = useApp((state) => state.clockChanged);
   const prepareSound = useApp((state) => state.prepareSound);
   return (
     <>
+      {clockChanged && (
+        <StatusLine icon={Clock} testID="timer-clock-changed">
+          {t('timer.clockChanged')}
+        </StatusLine>
+      )}
       {active && soundOff && (
         <StatusLine icon={VolumeX} onPress={prepareSound}>
           {t('timer.soundOffTap')}
@@ -40,17 +45,26 @@ export function useCrowded(): boolean {
   return useWindowDimensions().height < SHORT_SCREEN && urgent;
 }
 
+function Missed(): ReactElement | null {
+  const run = useApp(({ run: current }) => (current?.missed ? current : null));
+  return run?.missed ? <MissedNotice run={run} missed={run.missed} /> : null;
+}
+
 /** Everything the timer has to say. It gives way before the countdown or a control would. */
-export function Messages({ run }: { readonly run: Run }): ReactElement {
+export const Messages = memo(function Messages({
+  active,
+}: {
+  readonly active: boolean;
+}): ReactElement {
   const crowded = useCrowded();
   return (
     <Scroll style={styles.messages} contentContainerStyle={styles.list}>
       <ErrorMessage />
-      {run.missed && <MissedNotice run={run} missed={run.missed} />}
-      {!crowded && <DeviceStatus active={isActive(run)} />}
+      <Missed />
+      {!crowded && <DeviceStatus active={active} />}
     </Scroll>
   );
-}
+});
 
 const styles = StyleSheet.create({
   messages: { flexGrow: 0, flexShrink: 1 },

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDuration } from '../../lib/format';
 import type { Missed, Run } from '../../lib/schema/run';
 import { stepToStartAfresh } from '../../lib/timer/commands';
 import { secondsSince } from '../../lib/timer/describe';
 import { stepAt } from '../../lib/timer/position';
+import { spanText } from '../../lib/timer/spanText';
 import { useApp } from '../app/storeHooks';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -15,9 +15,7 @@ const MOST_NAMES = 6;
 function EndedAgo({ step, endedAt }: { step: string; endedAt: number }): ReactElement {
   const { t } = useTranslation();
   const sec = useApp(({ now }) => secondsSince(endedAt, now));
-  return (
-    <Text variant="label">{t('timer.missed.ended', { step, time: formatDuration(sec) })}</Text>
-  );
+  return <Text variant="label">{t('timer.missed.ended', { step, time: spanText(sec, t) })}</Text>;
 }
 
 /** Says which steps ended while the app was away, and offers the next one afresh. */

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDuration } from '../../lib/format';
-import { prompt } from '../../lib/timer/describe';
-import { stepAt } from '../../lib/timer/position';
+import { isChangingBath, prompt, type Prompt } from '../../lib/timer/describe';
+import { isPouring, stepAt } from '../../lib/timer/position';
 import { useRun } from '../app/storeHooks';
 import { space, target } from '../theme/metrics';
 import type { ColourName } from '../theme/palettes';
@@ -25,6 +25,11 @@ const icons = {
   stand: null,
 };
 
+const handles: Partial<Record<Prompt['kind'], string>> = {
+  agitate: 'timer-agitate',
+  drain: 'timer-drain',
+};
+
 function Seconds({ tone }: { readonly tone: ColourName }): ReactElement | null {
   const sec = useRun((run, now) => prompt(run, now).sec) ?? null;
   return sec === null ? null : (
@@ -38,10 +43,21 @@ function Seconds({ tone }: { readonly tone: ColourName }): ReactElement | null {
 export function PromptBand({ narrow }: { readonly narrow: boolean }): ReactElement {
   const { t } = useTranslation();
   const { colours } = useTheme();
-  const kind = useRun((run, now) => prompt(run, now).kind) ?? 'stand';
-  const step = useRun((run) => stepAt(run, run.position.stepIndex).name);
+  const {
+    kind: asked,
+    changing,
+    step,
+  } = useRun((run, now) => ({
+    kind: prompt(run, now).kind,
+    changing: isChangingBath(run, now),
+    step: isPouring(run.position) ? stepAt(run, run.position.stepIndex).name : '',
+  })) ?? { kind: 'stand' as const };
+  // With nothing else to ask for, the change of bath takes the whole band.
+  const kind = changing && asked === 'stand' ? 'change' : asked;
+  const twoLines = changing && kind !== 'change';
+  const inPour = !!step;
   const agitating = kind === 'agitate';
-  const pouring = kind === 'drain' || kind === 'change';
+  const pouring = kind === 'drain' || kind === 'change' || kind === 'pour';
   const quietTone = pouring ? 'accent' : kind === 'stand' ? 'muted' : 'text';
   const tone = agitating ? 'onAccentFill' : quietTone;
   const icon = narrow && agitating ? null : icons[kind];
@@ -49,7 +65,7 @@ export function PromptBand({ narrow }: { readonly narrow: boolean }): ReactEleme
   return (
     <View
       accessible
-      testID={agitating ? 'timer-agitate' : undefined}
+      testID={handles[kind] ?? (inPour ? 'timer-pour' : undefined)}
       style={[
         styles.band,
         agitating && [
@@ -60,16 +76,30 @@ export function PromptBand({ narrow }: { readonly narrow: boolean }): ReactEleme
       ]}
     >
       {icon && <Icon icon={icon} tone={tone} size={26} />}
-      <Text
-        live
-        centred
-        variant={narrow ? (agitating ? 'heading' : 'strong') : agitating ? 'title' : 'heading'}
-        tone={tone}
-        numberOfLines={2}
-        style={styles.words}
-      >
-        {t(`timer.prompts.${kind}`, { step })}
-      </Text>
+      <View style={styles.words}>
+        {twoLines && (
+          <Text centred variant="label" tone={tone} numberOfLines={1}>
+            {t('timer.prompts.change')}
+          </Text>
+        )}
+        <Text
+          live
+          centred
+          variant={
+            narrow || twoLines
+              ? agitating
+                ? 'heading'
+                : 'strong'
+              : agitating
+                ? 'title'
+                : 'heading'
+          }
+          tone={tone}
+          numberOfLines={twoLines ? 1 : 2}
+        >
+          {t(`timer.prompts.${kind}`, { step })}
+        </Text>
+      </View>
       <Seconds tone={tone} />
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,23 +25,31 @@ import { useTurnGuard } from './useTurnGuard';
 function RunView({ run }: { readonly run: Run }): ReactElement {
   const { position } = run;
   const crowded = useCrowded();
+  // When the clock changes the step, its name and digits are drawn first and the rest follows.
+  const deferred = useDeferredValue(run);
+  const settled = deferred.turnedAt === run.turnedAt || run.turnedAt === null ? run : deferred;
   return (
     <ControlsLocked value={run.touchLocked}>
       <TopBar active={isActive(run)} safelight={run.safelight} locked={run.touchLocked} />
       <Column grow gap="xs" style={styles.body}>
-        <Messages run={run} />
+        <Messages active={isActive(run)} />
         {position.state === 'finished' || position.state === 'abandoned' ? (
           <RunEnd run={run} endedAt={position.endedAt} />
         ) : (
           <>
-            {!crowded && <Progress run={run} />}
+            {!crowded && <Progress run={settled} />}
             <Dial run={run} />
-            <Controls run={run} />
+            <Controls run={settled} />
           </>
         )}
       </Column>
     </ControlsLocked>
   );
+}
+
+function CurrentRun(): ReactElement | null {
+  const run = useApp((state) => state.run);
+  return run && <RunView run={run} />;
 }
 
 /** Safelight with no run, because it could not be saved or read. */
@@ -64,12 +72,12 @@ function Stranded(): ReactElement {
 }
 
 export function TimerScreen(): ReactElement {
-  const run = useApp((state) => state.run);
+  const hasRun = useApp((state) => state.run !== null);
   useSafelightNote();
   useTurnGuard();
   return (
     <TextGrowth value={1.2}>
-      <Frame>{run ? <RunView run={run} /> : <Stranded />}</Frame>
+      <Frame>{hasRun ? <CurrentRun /> : <Stranded />}</Frame>
     </TextGrowth>
   );
 }

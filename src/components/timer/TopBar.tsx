@@ -5,10 +5,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { isActive } from '../../lib/timer/position';
 import { useApp, useAppStore } from '../app/storeHooks';
-import { space } from '../theme/metrics';
 import { Button } from '../ui/Button';
 import { useConfirm } from '../ui/DialogHost';
 import { Row } from '../ui/layout';
@@ -16,7 +16,14 @@ import { ControlsLocked } from '../ui/Touchable';
 import { useBackButton } from '../ui/useBackButton';
 import { useLightUp } from './useLightUp';
 
-const tile = { large: true, kind: 'bare', layout: 'tile' } as const;
+const styles = StyleSheet.create({
+  bar: { gap: 6, paddingRight: 4 },
+  spacer: { flex: 1, marginLeft: -6 },
+  // Each place has one width, whatever it says and even when it is empty, so no button moves.
+  place: { width: 78 },
+});
+
+const tile = { large: true, kind: 'bare', layout: 'tile', style: styles.place } as const;
 
 function LockButton({ locked }: { readonly locked: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -61,13 +68,17 @@ export const TopBar = memo(function TopBar({ active, safelight, locked }: Props)
   });
 
   async function abandon(): Promise<void> {
+    const ended = new AbortController();
+    const stopWatching = store.subscribe(({ run }) => isActive(run) || ended.abort());
     const confirmed = await confirm({
       title: t('timer.abandonTitle'),
       body: t('timer.abandonBody'),
       confirm: t('timer.abandon'),
       cancel: t('timer.keepGoing'),
       destructive: true,
+      signal: ended.signal,
     });
+    stopWatching();
     if (!confirmed) return;
     void command('abandon');
     // In safelight the end screen stays, since leaving it lights the room.
@@ -75,17 +86,18 @@ export const TopBar = memo(function TopBar({ active, safelight, locked }: Props)
   }
 
   return (
-    <Row gap="sm" style={{ paddingRight: space.sm }}>
+    <Row style={styles.bar}>
       <Button
         {...tile}
         layout="icon"
+        style={null}
         icon={ChevronLeft}
         label={t(active ? 'timer.leave' : 'common.back')}
         onPress={leave}
         testID="nav-back"
       />
-      <View style={{ flex: 1 }} />
-      {safelight && <LockButton locked={locked} />}
+      <View style={styles.spacer} />
+      <LockButton locked={locked} />
       <Button
         {...tile}
         icon={LampCeiling}
@@ -93,7 +105,7 @@ export const TopBar = memo(function TopBar({ active, safelight, locked }: Props)
         onPress={() => lightUp(() => command(safelight ? 'safelightOff' : 'safelightOn'))}
         testID="timer-safelight"
       />
-      {active && (
+      {active ? (
         <Button
           {...tile}
           icon={CircleStop}
@@ -101,6 +113,8 @@ export const TopBar = memo(function TopBar({ active, safelight, locked }: Props)
           onPress={() => void abandon()}
           testID="timer-abandon"
         />
+      ) : (
+        <View style={styles.place} />
       )}
     </Row>
   );

@@ -112,10 +112,16 @@ test('a fault while drawing gives a red screen, and the cues go on', async () =>
 
 test('the system’s bars are hidden in safelight, and only then', async () => {
   const listen = jest.mocked(AppState.addEventListener);
+  // On iOS, React Native's StatusBar would make the deprecated call.
+  const statusBarHidden = () =>
+    Platform.OS === 'ios'
+      ? !screen.UNSAFE_queryByType(StatusBar) &&
+        screen.UNSAFE_queryAllByProps({ statusBarHidden: true }).length > 0
+      : screen.UNSAFE_getByType(StatusBar).props.hidden;
   const homeIndicatorHidden = () => screen.UNSAFE_queryAllByProps({ homeIndicatorHidden: true });
   await redTimer();
   await press('dialog-confirm');
-  expect(screen.UNSAFE_getByType(StatusBar).props.hidden).toBe(true);
+  expect(statusBarHidden()).toBe(true);
   if (Platform.OS === 'android') {
     navigationBar.setHidden.mockClear();
     listen.mock.lastCall![1]('active');
@@ -126,7 +132,7 @@ test('the system’s bars are hidden in safelight, and only then', async () => {
 
   await press('timer-safelight');
   await press('dialog-confirm');
-  expect(screen.UNSAFE_getByType(StatusBar).props.hidden).toBe(false);
+  expect(statusBarHidden()).toBe(false);
   expect(homeIndicatorHidden()).toHaveLength(0);
   if (Platform.OS === 'android') expect(navigationBar.setHidden).toHaveBeenLastCalledWith(false);
 });

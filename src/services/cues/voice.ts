@@ -42,8 +42,9 @@ export function createVoice(source: number, clock: Clock): Voice {
     const tooLate = new Promise<never>((_, reject) => {
       cancel = clock.after(PATIENCE_MS, () => reject(new Error('The sound did not start')));
     });
-    sounding = false;
     try {
+      // Its last sound may still be going, and must not pass for this one's progress.
+      if (sounding) hush();
       await Promise.race([ready, tooLate]);
       if (player.currentTime > 0) await Promise.race([player.seekTo(0, 0, 0), tooLate]);
       const reported = new Promise<string | null>((resolve) => (onReport = resolve));

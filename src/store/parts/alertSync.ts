@@ -36,7 +36,8 @@ export function createAlertSync(context: SliceContext, vigil: Vigil): AlertSync 
   const played = new Set<string>();
   /** The ids of the alerts that the system holds, as of the latest sync. */
   let known: readonly string[] = [];
-  let [outdatedUntil, hastenedAt] = [0, -Infinity];
+  const hastenedAt = new Map<string, number>();
+  let outdatedUntil = 0;
   let leftAt: number | null = null;
   let labelledIn: string | undefined;
   /** The readiness under which every alarm was last set, in this process. */
@@ -59,7 +60,11 @@ export function createAlertSync(context: SliceContext, vigil: Vigil): AlertSync 
   function plan(): Notification[] {
     const { run, now, settings, deviceLocale, lockedTest } = get();
     const words = { t, format: createFormat({ ...settings, ...deviceLocale }) };
-    const planned = run ? planNotifications({ run, now, leftAt }, notifier.abilities, words) : [];
+    const all = run ? planNotifications({ run, now, leftAt }, notifier.abilities, words) : [];
+    // The app may have been suspended since the run last moved.
+    const planned = all.filter(
+      ({ kind, showAt, until = Infinity }) => (kind === 'status' ? until : showAt) > clock.now(),
+    );
     if (!lockedTest || lockedTest.alertAt <= clock.now()) return planned;
     const text = { title: t('alerts.testTitle'), body: t('alerts.testBody') };
     const [showAt, at] = [lockedTest.alertAt, lockedTest.alertAt - ALERT_DELAY_MS];
@@ -80,9 +85,12 @@ export function createAlertSync(context: SliceContext, vigil: Vigil): AlertSync 
     if (change.type === 'schedule') {
       if (!played.has(cueKey(change.notification))) await notifier.schedule(change.notification);
     } else if (change.type === 'hasten') {
-      hastenedAt = clock.uptime();
+      hastenedAt.set(change.id, clock.now());
       await notifier.hasten?.(change.id);
-    } else if (change.type === 'cancel' || clock.uptime() - hastenedAt > ALERT_DELAY_MS) {
+    } else if (
+      change.type === 'cancel' ||
+      clock.now() - (hastenedAt.get(change.id) ?? 0) > ALERT_DELAY_MS
+    ) {
       // An old alert that has only just been rung is left to finish.
       await notifier[change.type](change.id);
     }
@@ -151,6 +159,7 @@ export function createAlertSync(context: SliceContext, vigil: Vigil): AlertSync 
     outdate() {
       outdatedUntil = clock.now();
       played.clear();
+      hastenedAt.clear();
     },
     async spend(cue) {
       // Noted first, so that a sync which is under way cannot put the alert back.

@@ -122,7 +122,7 @@ export function createTimer(context: SliceContext, parts: Parts): Timer {
     holdScreen();
   }
   presence.onChange(() => get().ready && onPresence());
-  vigil.onClockChange(tick);
+  vigil.onBreak(tick);
 
   return {
     tick,

@@ -19,7 +19,8 @@ export interface Vigil {
    * counts: across a sleep, the other clock may have stood still.
    */
   takeClockChange(): number;
-  onClockChange(listener: () => void): void;
+  /** Calls back when a timeout set earlier can no longer be trusted: the clock was set, or the app slept. */
+  onBreak(listener: () => void): void;
   /** `service` lasts as long as the reason does, and `bed` as long as it has a cue ahead. */
   hold(reason: Reason, need: { readonly service: boolean; readonly bed: boolean }): void;
 }
@@ -30,7 +31,7 @@ export function createVigil({ set, get, services, i18n, log }: SliceContext): Vi
   let held = { service: false, bed: false };
   let last = { now: 0, uptime: 0, inFront: false, live: false };
   let [clockChangeMs, heldSince] = [0, 0];
-  let onClockChange: (() => void) | undefined;
+  let onBreak: (() => void) | undefined;
 
   function noteState(event: string): void {
     if (!wakefulness.possible || !held.service) return;
@@ -70,8 +71,9 @@ export function createVigil({ set, get, services, i18n, log }: SliceContext): Vi
   wakefulness.listen({
     onError: log.failure('staying awake'),
     onReport() {
-      look();
-      if (clockChangeMs !== 0) onClockChange?.();
+      const { live, uptime } = last;
+      const resumed = look() && !(live && last.uptime - uptime <= BED_REPORT_MS);
+      if (resumed || clockChangeMs !== 0) onBreak?.();
     },
   });
   presence.onChange(() => {
@@ -82,7 +84,7 @@ export function createVigil({ set, get, services, i18n, log }: SliceContext): Vi
 
   return {
     isLive: look,
-    onClockChange: (listener) => void (onClockChange = listener),
+    onBreak: (listener) => void (onBreak = listener),
     takeClockChange() {
       look();
       const ms = clockChangeMs;
