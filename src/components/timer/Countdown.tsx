@@ -11,8 +11,12 @@ import { Text } from '../ui/Text';
 
 export const DIGITS_LINE_HEIGHT = 1.1;
 
-/** The digits, as large as fits in the box. */
-export function Digits(box: { width: number; height: number }): ReactElement | null {
+/** The digits, as large as fits in the box. Time that is no step's own is in the accent colour. */
+export function Digits(box: {
+  width: number;
+  height: number;
+  pouring: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
   const left = useRun(countdown);
   if (!left) return null;
@@ -28,7 +32,7 @@ export function Digits(box: { width: number; height: number }): ReactElement | n
         seconds: left.sec % 60,
       })}
       variant="display"
-      tone={left.overtime ? 'accent' : 'text'}
+      tone={left.overtime || box.pouring ? 'accent' : 'text'}
       allowFontScaling={false}
       testID="timer-countdown"
       style={{

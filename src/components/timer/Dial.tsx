@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDuration } from '../../lib/format';
 import type { Run } from '../../lib/schema/run';
-import { stepAt } from '../../lib/timer/position';
+import { isPouring, stepAt } from '../../lib/timer/position';
 import { Text } from '../ui/Text';
 import { useRoom } from '../ui/useRoom';
 import { Digits, DIGITS_LINE_HEIGHT, Ring } from './Countdown';
@@ -24,6 +25,9 @@ export function Dial({ run }: { readonly run: Run }): ReactElement {
   const ringed = size >= SMALLEST_RING;
   const { stepIndex, state } = run.position;
   const next = run.stepsSnapshot[stepIndex + 1];
+  const { name, durationSec } = stepAt(run, stepIndex);
+  const pouring = isPouring(run.position);
+  const ahead = next ? t('timer.next', { step: next.name }) : t('timer.lastStep');
   const words = ringed ? { width: size * 0.68 } : undefined;
   const squeezed = room.height > 0 && room.height < LEAST_HEIGHT + NEXT_HEIGHT;
   const roomy = size >= 300;
@@ -54,18 +58,18 @@ export function Dial({ run }: { readonly run: Run }): ReactElement {
           testID="timer-step"
           style={words}
         >
-          {stepAt(run, stepIndex).name}
+          {name}
         </Text>
-        <Digits {...digits} />
+        <Digits {...digits} pouring={pouring} />
         {!squeezed && (
           <Text
             centred
             variant={roomy ? 'body' : 'small'}
-            tone="muted"
+            tone={pouring ? 'accent' : 'muted'}
             numberOfLines={ringed ? 2 : 1}
             style={words}
           >
-            {next ? t('timer.next', { step: next.name }) : t('timer.lastStep')}
+            {pouring ? t('timer.afterPour', { time: formatDuration(durationSec) }) : ahead}
           </Text>
         )}
       </View>

@@ -76,9 +76,10 @@ export const timer = {
   journal: 'Ins Journal eintragen',
   clockChanged: 'Uhr verstellt. Der Schritt stimmt weiter.',
   span: {
-    hours: '{{hours}} h {{minutes}} min',
-    days: '{{days}} Tg. {{hours}} h',
+    hours: '{{hours}} h {{minutes}} min',
+    days: '{{days}} Tg. {{hours}} h',
   },
+  afterPour: 'Gießzeit, dann {{time}}',
 };
 
 export const safelight = {

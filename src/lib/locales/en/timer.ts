@@ -76,9 +76,10 @@ export const timer = {
   journal: 'Add to journal',
   clockChanged: 'Clock changed. The step is unaffected.',
   span: {
-    hours: '{{hours}} h {{minutes}} min',
-    days: '{{days}} d {{hours}} h',
+    hours: '{{hours}} h {{minutes}} min',
+    days: '{{days}} d {{hours}} h',
   },
+  afterPour: 'Pour time, then {{time}}',
 };
 
 export const safelight = {

@@ -76,9 +76,10 @@ export const timer = {
   journal: 'Añadir al diario',
   clockChanged: 'Cambió la hora. El paso no se altera.',
   span: {
-    hours: '{{hours}} h {{minutes}} min',
-    days: '{{days}} d {{hours}} h',
+    hours: '{{hours}} h {{minutes}} min',
+    days: '{{days}} d {{hours}} h',
   },
+  afterPour: 'Vertido, luego {{time}}',
 };
 
 export const safelight = {

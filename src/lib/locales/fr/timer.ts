@@ -76,9 +76,10 @@ export const timer = {
   journal: 'Ajouter au journal',
   clockChanged: 'Heure modifiée. L’étape reste juste.',
   span: {
-    hours: '{{hours}} h {{minutes}} min',
-    days: '{{days}} j {{hours}} h',
+    hours: '{{hours}} h {{minutes}} min',
+    days: '{{days}} j {{hours}} h',
   },
+  afterPour: 'Versement, puis {{time}}',
 };
 
 export const safelight = {

@@ -76,9 +76,10 @@ export const timer = {
   journal: 'Aggiungi al diario',
   clockChanged: 'Ora cambiata. La fase resta esatta.',
   span: {
-    hours: '{{hours}} h {{minutes}} min',
-    days: '{{days}} g {{hours}} h',
+    hours: '{{hours}} h {{minutes}} min',
+    days: '{{days}} g {{hours}} h',
   },
+  afterPour: 'Versamento, poi {{time}}',
 };
 
 export const safelight = {

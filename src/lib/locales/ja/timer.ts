@@ -76,9 +76,10 @@ export const timer = {
   journal: '記録に追加',
   clockChanged: '時計が変わりました。工程に影響なし。',
   span: {
-    hours: '{{hours}} 時間 {{minutes}} 分',
-    days: '{{days}} 日 {{hours}} 時間',
+    hours: '{{hours}} 時間 {{minutes}} 分',
+    days: '{{days}} 日 {{hours}} 時間',
   },
+  afterPour: '注入時間、その後 {{time}}',
 };
 
 export const safelight = {

@@ -76,9 +76,10 @@ export const timer = {
   journal: 'Dodaj do dziennika',
   clockChanged: 'Zmieniono zegar. Etap bez zmian.',
   span: {
-    hours: '{{hours}} godz. {{minutes}} min',
-    days: '{{days}} d. {{hours}} godz.',
+    hours: '{{hours}} godz. {{minutes}} min',
+    days: '{{days}} d. {{hours}} godz.',
   },
+  afterPour: 'Wlewanie, potem {{time}}',
 };
 
 export const safelight = {

@@ -76,9 +76,10 @@ export const timer = {
   journal: 'Adicionar ao diário',
   clockChanged: 'O relógio mudou. A etapa não muda.',
   span: {
-    hours: '{{hours}} h {{minutes}} min',
-    days: '{{days}} d {{hours}} h',
+    hours: '{{hours}} h {{minutes}} min',
+    days: '{{days}} d {{hours}} h',
   },
+  afterPour: 'Despejo, depois {{time}}',
 };
 
 export const safelight = {

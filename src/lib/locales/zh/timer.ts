@@ -76,9 +76,10 @@ export const timer = {
   journal: '记入日志',
   clockChanged: '时钟已更改，本步不受影响。',
   span: {
-    hours: '{{hours}} 小时 {{minutes}} 分钟',
-    days: '{{days}} 天 {{hours}} 小时',
+    hours: '{{hours}} 小时 {{minutes}} 分钟',
+    days: '{{days}} 天 {{hours}} 小时',
   },
+  afterPour: '倒液时间，之后 {{time}}',
 };
 
 export const safelight = {
