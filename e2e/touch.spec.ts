@@ -44,6 +44,14 @@ test('a second tap counts after 500 ms, beyond 48 points, or from a keyboard', a
   await expect(pause).toHaveText('Pause');
 });
 
+test('a keyboard works a switch and a choice', async ({ app }) => {
+  await app.openSetup();
+  for (const control of ['setup-wait', 'setup-safelight']) {
+    await app.get(control).press('Enter');
+    await expect(app.get(control)).toBeChecked();
+  }
+});
+
 test('a scroll that starts where a tap has just been is not held up', async ({ app, page }) => {
   await app.openRecipe();
   await app.wait(1);

@@ -3,7 +3,7 @@ import type { GestureResponderEvent, ViewProps } from 'react-native';
 
 import { HOLD_MS, REACH, type Tap, type TouchGuard } from './touchGuard';
 
-const FIELDS = 'input, textarea';
+const CONTROLS = 'input, textarea, [role][tabindex="0"]';
 
 export function useTouches(guard: TouchGuard): ViewProps {
   useEffect(() => {
@@ -16,11 +16,12 @@ export function useTouches(guard: TouchGuard): ViewProps {
     );
     addEventListener('pointermove', ({ clientX: x, clientY: y }) => guard.move({ x, y }), options);
     addEventListener('keydown', () => guard.down(null), options);
-    // This is what gives a field the focus, after a finger's tap too.
+    // This is what moves the focus, after a finger's tap too.
     addEventListener(
       'mousedown',
       (event) => {
-        if ((event.target as Element).matches(FIELDS) && guard.ignoresTap()) event.preventDefault();
+        if ((event.target as Element).closest(CONTROLS) && guard.ignoresTap())
+          event.preventDefault();
       },
       options,
     );
@@ -29,9 +30,9 @@ export function useTouches(guard: TouchGuard): ViewProps {
   return {};
 }
 
-/** A click that no pointer made has no count of clicks. */
-export function releasedAt({ nativeEvent }: GestureResponderEvent): number | null {
-  const { type, detail, timeStamp } = nativeEvent as unknown as UIEvent;
+/** A key press comes as the browser's own event, and a click that no pointer made has no count. */
+export function releasedAt(event: GestureResponderEvent): number | null {
+  const { type, detail, timeStamp } = (event.nativeEvent ?? event) as unknown as UIEvent;
   return type === 'click' && detail > 0 ? timeStamp : null;
 }
 
@@ -51,7 +52,7 @@ function isInReach(control: HTMLElement, tap: Tap | null): boolean {
 }
 
 function mark(): void {
-  const controls = document.querySelectorAll<HTMLElement>(`${FIELDS}, [role][tabindex="0"]`);
+  const controls = document.querySelectorAll<HTMLElement>(CONTROLS);
   const held = new Set(
     [...controls].filter((control) => [...holds].some(({ tap }) => isInReach(control, tap))),
   );
