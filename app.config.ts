@@ -8,6 +8,7 @@ import {
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
+import { version } from './package.json';
 import { alertKinds } from './src/lib/timer/cueKinds';
 
 const BLACK = '#000000';
@@ -40,7 +41,7 @@ const withRoomForNotes: ConfigPlugin = (base) =>
 const config: ExpoConfig = {
   name: 'Film Development Assistant',
   slug: 'film-development-assistant',
-  version: '0.1.0',
+  version,
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: BLACK,

@@ -3,6 +3,8 @@ import { ZodError } from 'zod';
 const LONGEST_MESSAGE = 160;
 const MOST_CAUSES = 3;
 const MOST_FRAMES = 3;
+/** Taking out a shorter name would only garble the message. */
+const SHORTEST_NAME = 3;
 
 /** A property that the engine names in quotes, such as (reading 'stepIndex'). */
 const PROPERTY = /(reading|property) '(\w+)'/g;
@@ -16,7 +18,10 @@ function messageOf(error: Error, names: readonly string[]): string {
   }
   const words = error.message.replace(PROPERTY, '$1 $2').replace(FROM_A_VALUE_ON, '…');
   return names
-    .reduce((text, name) => (name ? text.replaceAll(name, '…') : text), words)
+    .reduce(
+      (text, name) => (name.length >= SHORTEST_NAME ? text.replaceAll(name, '…') : text),
+      words,
+    )
     .replace(/\s+/g, ' ')
     .slice(0, LONGEST_MESSAGE);
 }

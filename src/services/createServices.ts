@@ -8,10 +8,10 @@ import { brightness } from './brightness/brightness';
 import { systemClock, withBeat } from './clock';
 import { createCuePlayer } from './cues/cuePlayer';
 import { readDeviceLocale } from './deviceLocale';
-import { readDeviceName } from './deviceName';
 import { exchange } from './files/exchange';
 import { files } from './files/files';
 import { namingFailures } from './files/namingFailures';
+import { readIdentity } from './identity';
 import { createKeepAwake } from './keepAwake';
 import { followOtherTabs } from './otherTabs';
 import { appPresence } from './presence';
@@ -29,10 +29,10 @@ export function createServices(): Services {
     brightness,
     clock,
     cues,
-    deviceName: readDeviceName(),
     exchange,
     files: namingFailures(files),
     followOtherTabs,
+    identity: readIdentity(),
     keepAwake: createKeepAwake(),
     loadImaging,
     locale: readDeviceLocale(),

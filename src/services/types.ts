@@ -16,10 +16,11 @@ export interface Services {
   readonly brightness: Brightness;
   readonly clock: Clock;
   readonly cues: CuePlayer;
-  readonly deviceName: string;
   readonly exchange: Exchange;
   readonly files: Files;
   readonly followOtherTabs: OtherTabs;
+  /** The app's version and the device, for diagnostics. */
+  readonly identity: string;
   readonly keepAwake: KeepAwake;
   readonly loadImaging: () => Promise<Imaging>;
   readonly locale: DeviceLocale;

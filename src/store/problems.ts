@@ -72,10 +72,7 @@ export function createProblemsSlice({ set, get, services, log }: SliceContext): 
     },
     async shareDiagnostics() {
       await get().attempt('diagnostics', async () => {
-        const lines = [
-          `Film Development Assistant on ${services.deviceName}`,
-          ...(await log.lines()),
-        ];
+        const lines = [services.identity, ...(await log.lines())];
         await services.files.write(DIAGNOSTICS, [new TextEncoder().encode(lines.join('\n'))]);
         await services.exchange.share([DIAGNOSTICS]);
       });

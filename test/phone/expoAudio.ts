@@ -82,6 +82,7 @@ class Player {
 
   private report(didJustFinish = false) {
     const { playing, currentTime } = this;
+    audio.reports += 1;
     audio.events.push(() => this.listener?.({ playing, currentTime, didJustFinish, error: null }));
   }
 }
@@ -106,6 +107,7 @@ export const audio = {
   mode: {} as Record<string, unknown>,
   /** Reports on their way to JavaScript. */
   events: [] as (() => void)[],
+  reports: 0,
   reset: () => Object.assign(audio, { players: [], mode: {}, events: [] }),
   isPlaying: () => audio.players.some(({ playing }) => playing),
   onPresence() {

@@ -30,7 +30,7 @@ export function createPhone(change: Partial<typeof system> = {}) {
   Date.now = () => system.now;
   let services = createFakeServices();
   let store = createAppStore(services);
-  let activeAt = 0;
+  let [activeAt, changes] = [0, 0];
 
   function start() {
     const { storage, disk } = services.device;
@@ -49,6 +49,7 @@ export function createPhone(change: Partial<typeof system> = {}) {
       wakefulness,
       notifier: createNotifier(clock),
     });
+    store.subscribe(() => (changes += 1));
     void store.launch();
   }
 
@@ -142,6 +143,7 @@ export function createPhone(change: Partial<typeof system> = {}) {
   return {
     pass,
     state: () => store.getState(),
+    changes: () => changes,
     services: () => services,
     stored: () => JSON.parse(services.device.storage.data.get('film:1:run') ?? 'null'),
     open: () => setInFront(true),

@@ -1,6 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { requireNativeModule } from 'expo';
-import { AppState, BackHandler, Platform, processColor, StatusBar } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  BackHandler,
+  Platform,
+  processColor,
+  StatusBar,
+} from 'react-native';
 
 import { launchApp, plan, settled } from '../../../test/fixtures';
 import { press, renderApp } from '../../../test/renderApp';
@@ -81,6 +88,46 @@ test('every colour drawn is red or black, from the note to the finish', async ()
   await press('dialog-confirm');
   expect(app.device.dimmed).toBe(false);
   expect(screen.getByTestId('tab-develop')).toBeVisible();
+});
+
+test('the note waits for a question that is open', async () => {
+  const app = await renderApp();
+  await act(() => app.state().beginRun(plan({ safelight: true })));
+  await press('timer-abandon');
+  await act(async () => app.clock.run(10_000));
+  expect(screen.getByText('Abandon this run?')).toBeVisible();
+  await press('dialog-cancel');
+  expect(screen.getByText(/total darkness/)).toBeVisible();
+});
+
+test('a finger’s second touch does nothing, unless a screen reader is on', async () => {
+  const app = await renderApp();
+  await act(() => app.state().beginRun(plan()));
+  function tap(testID: string, timestamp: number) {
+    const event = { nativeEvent: { pageX: 200, pageY: 700, timestamp, touches: [] } };
+    fireEvent(screen.getByTestId(testID), 'touchStart', event);
+    fireEvent.press(screen.getByTestId(testID), event);
+    return `${app.state().run?.position.state} ${app.state().run?.addedSec}`;
+  }
+  expect([tap('timer-pause', 0), tap('timer-pause', 499), tap('timer-extend', 499)]).toEqual(
+    Array(3).fill('paused '),
+  );
+  expect([tap('timer-extend', 500), tap('timer-extend', 600)]).toEqual(['paused 30', 'paused 60']);
+
+  jest.mocked(AccessibilityInfo.addEventListener).mock.lastCall![1](true as never);
+  expect(tap('timer-pause', 650)).toBe('running 60');
+});
+
+test('nothing is drawn while the app is out of sight', async () => {
+  const app = await renderApp();
+  await act(() => app.state().beginRun(plan()));
+  await act(async () => {
+    app.device.setInFront(false);
+    app.clock.run(490_000);
+  });
+  expect(screen.getByTestId('timer-countdown')).toHaveTextContent('8:00');
+  await act(async () => app.device.setInFront(true));
+  expect(screen.getByTestId('timer-countdown')).toHaveTextContent('0:20');
 });
 
 test('a relaunch is red, and does not repeat the note', async () => {

@@ -18,6 +18,7 @@ export function useShowSafelightNote(): (signal?: AbortSignal) => Promise<void> 
         body: t('safelight.noteBody'),
         confirm: t('safelight.understood'),
         cancel: null,
+        unasked: signal !== undefined,
         signal,
       });
       if (!signal?.aborted) await changeSettings({ safelightNoteSeen: true });

@@ -17,6 +17,8 @@ export interface Question {
   /** Null for a note with one button. */
   readonly cancel?: string | null;
   readonly destructive?: boolean;
+  /** The app raises it by itself, so it waits for any question that is open. */
+  readonly unasked?: boolean;
   /** Withdraws the question once it no longer applies. That counts as no. */
   readonly signal?: AbortSignal;
 }

@@ -28,26 +28,33 @@ interface Asked {
 
 export function DialogHost({ children }: { readonly children: ReactNode }): ReactElement {
   const [asked, setAsked] = useState<Asked | null>(null);
-  const current = useRef<Asked | null>(null);
+  /** The first is the one on screen. */
+  const queue = useRef<readonly Asked[]>([]);
   const guard = useTouchGuard();
 
   const confirm = useCallback<Confirm>(
     (question) =>
       new Promise((resolve) => {
-        const asking: Asked = {
-          question,
-          answer(confirmed) {
-            if (current.current === asking) setAsked((current.current = null));
-            resolve(confirmed);
-          },
-        };
-        current.current?.answer(false);
-        setAsked((current.current = asking));
-        question.signal?.addEventListener('abort', () => {
-          // A finger on its way to the dialog would land on whatever lay beneath.
-          if (current.current === asking) guard.interrupt();
-          asking.answer(false);
-        });
+        /** A change that the user did not cause would put something else under a finger. */
+        function show(next: readonly Asked[], byItself: boolean): void {
+          if (byItself && next[0] !== queue.current[0]) guard.interrupt();
+          queue.current = next;
+          setAsked(next[0] ?? null);
+        }
+        function close(confirmed: boolean, byItself: boolean): void {
+          show(
+            queue.current.filter((each) => each.question !== question),
+            byItself,
+          );
+          resolve(confirmed);
+        }
+        const asking: Asked = { question, answer: (confirmed) => close(confirmed, false) };
+        if (!question.unasked) queue.current[0]?.answer(false);
+        show(
+          question.unasked ? [...queue.current, asking] : [asking, ...queue.current],
+          !!question.unasked,
+        );
+        question.signal?.addEventListener('abort', () => close(false, true));
       }),
     [guard],
   );
