@@ -90,7 +90,7 @@ module.exports = defineConfig([
   },
   {
     // Loops over pixels index typed arrays within bounds, and a check per byte would double their time.
-    files: ['src/lib/scan/{deflate,pixels,tiff,tone}.ts'],
+    files: ['src/lib/scan/{deflate,pixels,positive,tiff,tone}.ts'],
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },
   { files: ['src/{lib,store}/**'], ignores: TESTS, rules: forbid(noFramework, noServices) },

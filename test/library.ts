@@ -22,6 +22,7 @@ export const photo = (index: number): Photo => ({
   id: `photo-${index}`,
   sourcePath: `photos/in${index}.jpg`,
   output: { path: `photos/out${index}.png`, format: 'png', width: 3, height: 2, bytes: 1 },
+  convertTo: null,
   format: '135',
   filmType: 'colorNeg',
   base: { r: 222, g: 140, b: 84 },
