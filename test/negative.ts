@@ -2,7 +2,11 @@ import sharp from 'sharp';
 
 export const BASE = { r: 222, g: 140, b: 84 };
 /** Spots in the synthetic negative, as parts of its size. */
-export const spots = { base: { x: 0.04, y: 0.5 }, holder: { x: 0.5, y: 0.015 } };
+export const spots = {
+  base: { x: 0.04, y: 0.5 },
+  holder: { x: 0.5, y: 0.015 },
+  hole: { x: 0.53, y: 0.93 },
+};
 
 /**
  * A colour negative under light, as RGB bytes: a black holder, orange base with sprocket holes, and
@@ -31,6 +35,18 @@ function negativePixels(width: number, height: number, grain = 3): Buffer {
 
 export function negative(width = 800, height = 600, grain?: number): sharp.Sharp {
   return sharp(negativePixels(width, height, grain), { raw: { width, height, channels: 3 } });
+}
+
+/** Where the frame lies in `wideShot`. */
+export const WIDE_FRAME = { x: 0.2025, y: 0.2375, w: 0.595, h: 0.525 };
+
+/** The same negative from too far away, with bare light all round it. */
+export async function wideShot(): Promise<sharp.Sharp> {
+  const background = { r: 220, g: 222, b: 229 };
+  const input = await negative(560, 420).png().toBuffer();
+  return sharp({ create: { width: 800, height: 600, channels: 3, background } })
+    .composite([{ input }])
+    .png();
 }
 
 export interface Decoded {

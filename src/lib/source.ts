@@ -6,7 +6,7 @@ export interface Source {
 
 export type Chunks = Iterable<Uint8Array> | AsyncIterable<Uint8Array>;
 
-const CHUNK_BYTES = 512 * 1024;
+export const CHUNK_BYTES = 512 * 1024;
 
 export const readAll = (source: Source): Promise<Uint8Array> => source.read(0, source.size);
 

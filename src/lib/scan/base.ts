@@ -1,5 +1,6 @@
 import type { Rect, Rgb } from '../schema/photo';
 import { around, WHOLE, type Point } from './geometry';
+import { isHole } from './hole';
 import {
   histograms,
   luma,
@@ -12,6 +13,16 @@ import {
 } from './pixels';
 
 export const BRIGHT_END = 0.995;
+
+/** What a crop holds. */
+export interface Contents {
+  readonly picture: Histograms;
+  /** Whether it is film with an orange mask, which tells it from bare light. */
+  readonly masked: boolean;
+}
+
+/** Under an orange mask, blue stays below this share of red. */
+export const MASKED_BLUE = 0.6;
 
 export interface FoundBase {
   readonly base: Rgb;
@@ -34,14 +45,15 @@ function firstPeak(counts: Uint32Array, least: number): number | null {
  * The film base: the brightest hundredth of the border, once bare light is left out. Light through
  * sprocket holes is brighter than any base, and the base is brighter than any of the picture.
  */
-export function findBase(pixels: Pixels, crop: Rect, picture: Histograms): FoundBase {
+export function findBase(pixels: Pixels, crop: Rect, { picture, masked }: Contents): FoundBase {
+  const outside = { except: crop, bluest: masked ? MASKED_BLUE : Infinity };
   const brightEnd = percentile(picture.luma, BRIGHT_END);
-  const border = histograms(pixels, WHOLE, { except: crop }).luma;
+  const border = histograms(pixels, WHOLE, outside).luma;
   const peak = firstPeak(border, 0.95 * brightEnd);
   if (peak !== null) {
     const most = Math.min(255, Math.floor(peak * 1.08));
     const least = percentile(border.subarray(0, most + 1), 0.99);
-    const brightest = histograms(pixels, WHOLE, { except: crop, lumas: [least, most] });
+    const brightest = histograms(pixels, WHOLE, { ...outside, lumas: [least, most] });
     const base = rgbOf((channel) => Math.round(mean(brightest[channel])));
     if (luma(base.r, base.g, base.b) <= 1.5 * brightEnd) return { base, guessed: false };
   }
@@ -51,12 +63,18 @@ export function findBase(pixels: Pixels, crop: Rect, picture: Histograms): Found
 const PATCH_PIXELS = 7;
 /** Darker than this, a spot is the holder whatever the exposure. */
 const HOLDER_LUMA = 40;
+/** Some bases come close to `MASKED_BLUE`, so a tap is given the benefit of the doubt. */
+const BARE_BLUE = 0.75;
 
-/** The median of a small patch of the capture; null if it is too dark to be film base. */
-export function sampleBase(pixels: Pixels, point: Point): Rgb | null {
+export type NotBase = 'holder' | 'bareLight';
+
+/** The median of a small patch of the capture, or what is there in place of film base. */
+export function sampleBase(pixels: Pixels, point: Point, { masked }: Contents): Rgb | NotBase {
   const side = (whole: number): number => Math.min(1, PATCH_PIXELS / whole);
   const patch = histograms(pixels, around(point, side(pixels.width), side(pixels.height)));
-  return percentile(patch.luma, 0.5) < HOLDER_LUMA
-    ? null
-    : rgbOf((channel) => percentile(patch[channel], 0.5));
+  const base = rgbOf((channel) => percentile(patch[channel], 0.5));
+  const brightness = percentile(patch.luma, 0.5);
+  if (brightness < HOLDER_LUMA) return 'holder';
+  const bare = (masked && base.b > BARE_BLUE * base.r) || isHole(pixels, point, brightness);
+  return bare ? 'bareLight' : base;
 }

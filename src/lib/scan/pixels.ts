@@ -26,12 +26,14 @@ interface Filter {
   readonly except?: Rect;
   /** Counts only pixels whose brightness lies between these. */
   readonly lumas?: readonly [number, number];
+  /** Leaves out pixels whose blue is over this share of their red. */
+  readonly bluest?: number;
 }
 
 export function histograms(
   pixels: Pixels,
   rect = WHOLE,
-  { except, lumas = [0, 255] }: Filter = {},
+  { except, lumas = [0, 255], bluest = Infinity }: Filter = {},
 ): Histograms {
   const { data, width } = pixels;
   const { x, y, w, h } = inPixels(rect, pixels);
@@ -49,6 +51,7 @@ export function histograms(
       const red = data[at]!;
       const green = data[at + 1]!;
       const blue = data[at + 2]!;
+      if (blue > bluest * red) continue;
       const value = luma(red, green, blue);
       if (value < least || value > most) continue;
       r[red]! += 1;

@@ -1,5 +1,5 @@
-import type { Edits, Rect, Treatment } from '../schema/photo';
-import { cropOf, inSource, type Size } from './geometry';
+import type { Rect, Treatment } from '../schema/photo';
+import { cropOf, inSource, type Orientation, type Size } from './geometry';
 import type { Pixels } from './pixels';
 import { analyse, toneCurves, type Analysis, type Curves } from './tone';
 
@@ -8,15 +8,20 @@ export interface Analysable extends Size {
   readonly pixels: Pixels;
 }
 
-/** What to draw of a capture. `crop` is in the picture as shown. */
-export interface Rendering {
+/** How a capture is shown. */
+export interface Look {
   readonly curves: Curves;
-  readonly edits: Edits;
+  readonly edits: Orientation;
+}
+
+/** What to draw of a capture. `crop` is in the picture as shown. */
+export interface Rendering extends Look {
   readonly crop: Rect;
 }
 
 export function analysisFor(capture: Analysable, treatment: Treatment): Analysis {
-  return analyse(capture.pixels, inSource(cropOf(treatment, capture), treatment.edits));
+  const crop = inSource(cropOf(treatment, capture), treatment.edits);
+  return analyse(capture.pixels, crop, treatment.filmType);
 }
 
 export function renderingFor(

@@ -1,19 +1,11 @@
+import type { FilmType } from '../schema/film';
 import type { Edits, Rect, Rgb, Treatment } from '../schema/photo';
-import { BRIGHT_END, findBase, type FoundBase } from './base';
+import { BRIGHT_END, findBase, MASKED_BLUE, type Contents, type FoundBase } from './base';
 import { around, centreOf } from './geometry';
-import {
-  channels,
-  histograms,
-  luma,
-  percentile,
-  rgbOf,
-  type Histograms,
-  type Pixels,
-} from './pixels';
+import { histograms, luma, percentile, rgbOf, total, type Pixels } from './pixels';
 
-/** What the capture holds within one crop. This is the only work done per pixel in JavaScript. */
-export interface Analysis {
-  readonly picture: Histograms;
+/** What the capture holds within one crop, and the base around it. */
+export interface Analysis extends Contents {
   readonly auto: FoundBase;
 }
 
@@ -21,13 +13,21 @@ export interface Analysis {
 const INSET = 0.05;
 /** A frame whose brightness varies by less than this part of itself has no picture in it. */
 const BLANK_SPREAD = 0.12;
+/** The part of a channel's black point that is its own. All of it would cancel the base. */
+const OWN_BLACK = 0.75;
 
-export function analyse(pixels: Pixels, crop: Rect): Analysis {
-  const picture = histograms(
-    pixels,
-    around(centreOf(crop), crop.w * (1 - 2 * INSET), crop.h * (1 - 2 * INSET)),
-  );
-  return { picture, auto: findBase(pixels, crop, picture) };
+export function analyse(pixels: Pixels, crop: Rect, filmType: FilmType): Analysis {
+  const inset = around(centreOf(crop), crop.w * (1 - 2 * INSET), crop.h * (1 - 2 * INSET));
+  const all = histograms(pixels, inset);
+  const masked = filmType === 'colorNeg' && percentile(all.r, 0.5) > 2 * percentile(all.b, 0.5);
+  const picture = masked ? histograms(pixels, inset, { bluest: MASKED_BLUE }) : all;
+  return { picture, masked, auto: findBase(pixels, crop, { picture, masked }) };
+}
+
+/** Whether the camera recorded no blue in much of a colour negative. No curve brings that back. */
+export function isBlueClipped({ picture, masked }: Analysis): boolean {
+  const holder = total(picture.r.subarray(0, 24));
+  return masked && total(picture.b.subarray(0, 3)) - holder > 0.15 * total(picture.b);
 }
 
 export function isBlank({ picture }: Analysis): boolean {
@@ -66,11 +66,12 @@ export function toneCurves(analysis: Analysis, { filmType, base, edits }: Treatm
       percentile(analysis.picture[grey ? 'luma' : channel], slide ? share : 1 - share),
     );
 
-  // One black point for all: stretching both ends of each channel would cancel the base.
   const blank = isBlank(analysis);
-  const black = blank ? 0 : Math.min(...channels.map((channel) => end(channel, 1 - BRIGHT_END)));
+  const blacks = rgbOf((channel) => (blank ? 0 : end(channel, 1 - BRIGHT_END)));
+  const lowest = Math.min(blacks.r, blacks.g, blacks.b);
   const whites = rgbOf((channel) => (blank ? 1 : end(channel, BRIGHT_END)));
   const curve = (channel: keyof Rgb): Uint8Array => {
+    const black = slide ? lowest : lowest + OWN_BLACK * (blacks[channel] - lowest);
     const white = slide ? Math.max(whites.r, whites.g, whites.b) : whites[channel];
     const span = Math.max(white - black, 8 / 255);
     return Uint8Array.from({ length: 256 }, (_, value) =>

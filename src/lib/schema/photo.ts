@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema } from './fields';
+import { idSchema, instantSchema, type Older } from './fields';
+import { filmFormatSchema, filmTypeSchema, GUIDE_PERCENT, guidePercentSchema } from './film';
 import { settingsSchema } from './settings';
 
 /** Relative, since an iPhone moves the documents folder on each update, and never outside `photos/`. */
@@ -8,8 +9,6 @@ const pathSchema = z.string().regex(/^photos\/\w[\w-]*\.[a-z]+$/);
 const level = z.number().min(-100).max(100);
 const share = z.number().min(0).max(1);
 const byte = z.number().min(0).max(255);
-
-export const filmFormats = ['135', '110', '16mm', 'S8', '4x5', '5x7', '8x10'] as const;
 
 const editsSchema = z.object({
   brightness: level,
@@ -19,6 +18,8 @@ const editsSchema = z.object({
   gains: z.object({ r: level, g: level, b: level }),
   /** In the picture as shown, after turning and mirroring. Null is the frame guide's. */
   crop: z.object({ x: share, y: share, w: share.positive(), h: share.positive() }).nullable(),
+  /** The frame guide's size when the picture was taken. */
+  guidePercent: guidePercentSchema,
   /** Quarter turns clockwise. Mirroring comes after. */
   turns: z.int().min(0).max(3),
   mirrored: z.boolean(),
@@ -39,8 +40,10 @@ export const photoSchema = z.object({
       bytes: z.int().positive(),
     })
     .nullable(),
-  format: z.enum(filmFormats),
-  filmType: z.enum(['colorNeg', 'bwNeg', 'slide']),
+  /** Set while a roll's frame waits for its conversion. */
+  convertTo: settingsSchema.shape.outputFormat.nullable(),
+  format: filmFormatSchema,
+  filmType: filmTypeSchema,
   /** Null is found automatically. */
   base: z.object({ r: byte, g: byte, b: byte }).nullable(),
   edits: editsSchema,
@@ -62,9 +65,14 @@ export const noEdits: Edits = {
   highlights: 0,
   gains: { r: 0, g: 0, b: 0 },
   crop: null,
+  guidePercent: GUIDE_PERCENT.max,
   turns: 0,
   mirrored: false,
 };
+
+export function photoFromV1(old: Older): Older {
+  return { ...old, convertTo: null, edits: { ...Object(old.edits), guidePercent: 85 } };
+}
 
 /** The files that cannot be made again, and so belong in a backup. */
 export function photoFiles({ sourcePath, output }: Photo): string[] {
@@ -80,13 +88,3 @@ export function thumbnailPath(outputPath: string): string {
 export function withThumbnails(paths: readonly string[]): string[] {
   return paths.flatMap((path) => [path, thumbnailPath(path)]);
 }
-
-export const filmFormatNames: Readonly<Record<Photo['format'], string>> = {
-  '135': '135',
-  '110': '110',
-  '16mm': '16 mm',
-  S8: 'Super 8',
-  '4x5': '4×5',
-  '5x7': '5×7',
-  '8x10': '8×10',
-};

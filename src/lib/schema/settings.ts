@@ -7,6 +7,9 @@ import {
   tankMlSchema,
   type Older,
 } from './fields';
+import { filmFormatSchema, filmTypeSchema, GUIDE_PERCENT, guidePercentSchema } from './film';
+
+const outputFormatSchema = z.enum(['jpeg', 'png', 'tiff', 'webp']);
 
 export const settingsSchema = z.object({
   unitSystem: z.enum(['metric', 'imperial']),
@@ -14,7 +17,12 @@ export const settingsSchema = z.object({
   volumeUnit: z.enum(['ml', 'oz']),
   language: z.enum(['en', 'de', 'es', 'fr', 'it', 'pl', 'pt', 'ja', 'zh']),
   languageOffered: z.boolean(),
-  outputFormat: z.enum(['jpeg', 'png', 'tiff', 'webp']),
+  outputFormat: outputFormatSchema,
+  filmFormat: filmFormatSchema,
+  filmType: filmTypeSchema,
+  guidePercent: guidePercentSchema,
+  /** The roll that is being scanned, while roll mode is on. */
+  roll: z.object({ id: idSchema, output: outputFormatSchema }).nullable(),
   tankMl: tankMlSchema,
   /** The batch that each recipe was last run with, by the recipe's id. */
   batchByRecipe: z.record(idSchema, idSchema),
@@ -27,6 +35,13 @@ export type TempScale = Settings['tempScale'];
 export type VolumeUnit = Settings['volumeUnit'];
 export type Language = Settings['language'];
 
+const scannerDefaults = {
+  filmFormat: '135',
+  filmType: 'colorNeg',
+  guidePercent: GUIDE_PERCENT.max,
+  roll: null,
+} as const;
+
 export const defaultSettings: Settings = {
   unitSystem: 'metric',
   tempScale: 'C',
@@ -34,6 +49,7 @@ export const defaultSettings: Settings = {
   language: 'en',
   languageOffered: false,
   outputFormat: 'jpeg',
+  ...scannerDefaults,
   tankMl: 500,
   batchByRecipe: {},
   betweenBaths: 0,
@@ -42,7 +58,7 @@ export const defaultSettings: Settings = {
 };
 
 export function settingsFromV1(old: Older): Older {
-  return { ...betweenBathsFromV1(old), batchByRecipe: {} };
+  return { ...betweenBathsFromV1(old), ...scannerDefaults, batchByRecipe: {} };
 }
 
 export type OutputFormat = Settings['outputFormat'];

@@ -2,6 +2,7 @@ import { Refusal } from '../refusal';
 import { batchFromV1 } from './chemical';
 import type { Older } from './fields';
 import { journalEntryFromV1 } from './journal';
+import { photoFromV1 } from './photo';
 import { recipeFromV1 } from './recipe';
 import { runFromV1 } from './run';
 import { settingsFromV1 } from './settings';
@@ -17,6 +18,7 @@ const migrations: Readonly<Record<number, Migration>> = {
     recipes: recipeFromV1,
     batches: batchFromV1,
     journal: journalEntryFromV1,
+    photos: photoFromV1,
   },
 };
 

@@ -48,7 +48,11 @@ export const scan = {
     failed: 'Das Bild ließ sich nicht laden. Versuche es erneut.',
     capture: 'Die Kamera hat kein Bild aufgenommen. Versuche es erneut.',
     blankFrame: 'Bild {{frame}} wirkt leer und liegt deshalb unverändert unter Fotos.',
+    manual:
+      'Die Kamera hat diese Einstellung nicht übernommen. Versuche einen anderen Wert oder die Automatik.',
   },
+  guideSize: 'Rahmengröße',
+  openFile: 'Bild aus Dateien öffnen',
 };
 
 export const editor = {
@@ -78,6 +82,12 @@ export const editor = {
   across: 'Links nach rechts',
   down: 'Oben nach unten',
   saving: 'Wird gespeichert … {{percent}} %',
+  fit: 'Passe den Rahmen ans Bild an: Ziehe ihn und seine Ecken.',
+  baseAuto: 'Filmträger: automatisch',
+  baseTapped: 'Filmträger: angetippt',
+  bareLight: 'Dort ist nur Licht, kein Filmträger. Tippe auf den klaren Filmrand.',
+  blueClipped:
+    'Blau ist beschnitten, die Farben stimmen daher nicht. Nimm es mit blauerem Licht neu auf und decke das Licht um den Film ab.',
 };
 
 export const photos = {
@@ -91,7 +101,7 @@ export const photos = {
   addToGallery: 'Zur Galerie',
   sent: 'Kopiert.',
   sendFailed:
-    'Die Fotos ließen sich nicht senden. Prüfe den freien Speicher und versuche es erneut.',
+    'Die Fotos ließen sich nicht senden. Die Ursache steht in den Einstellungen unter „Diagnose teilen“.',
   galleryRefused:
     'Diese App darf nichts zur Galerie hinzufügen. Erlaube es in den Systemeinstellungen.',
   deleted_one: '{{count}} Foto gelöscht.',
@@ -99,4 +109,9 @@ export const photos = {
   editAgain: 'Bearbeiten',
   dimensions: 'Abmessungen',
   fileSize: 'Dateigröße',
+  folderFailed: 'Ein Foto ließ sich nicht in diesen Ordner schreiben. Versuche einen anderen.',
+  missing: 'Die Datei eines Fotos fehlt auf dem Gerät, daher wurde nichts gesendet.',
+  sendNegativesTitle: 'Ohne Umwandlung senden?',
+  sendNegatives:
+    'Nicht umgewandelt: {{number}}. Diese gehen so hinaus, wie sie aufgenommen wurden; ein Negativ bleibt ein Negativ.',
 };

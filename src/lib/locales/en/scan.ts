@@ -47,7 +47,10 @@ export const scan = {
     failed: 'The picture could not be loaded. Try again.',
     capture: 'The camera took no picture. Try again.',
     blankFrame: 'Frame {{frame}} looks blank, so it is in Photos unconverted.',
+    manual: 'The camera did not take that setting. Try another value, or Auto.',
   },
+  guideSize: 'Guide size',
+  openFile: 'Open a picture from Files',
 };
 
 export const editor = {
@@ -77,6 +80,12 @@ export const editor = {
   across: 'Left to right',
   down: 'Top to bottom',
   saving: 'Saving… {{percent}} %',
+  fit: 'Fit the outline to the frame: drag it and its corners.',
+  baseAuto: 'Film base: automatic',
+  baseTapped: 'Film base: tapped',
+  bareLight: 'That spot is bare light, not film base. Tap the clear edge of the film.',
+  blueClipped:
+    'Blue is clipped, so colours will be off. Retake with bluer light, and cover the bare light around the film.',
 };
 
 export const photos = {
@@ -89,11 +98,16 @@ export const photos = {
   copyToFolder: 'Copy to folder',
   addToGallery: 'Add to Gallery',
   sent: 'Copied.',
-  sendFailed: 'The photos could not be sent. Check the free space and try again.',
+  sendFailed: 'The photos could not be sent. Share diagnostics, in Settings, has the cause.',
   galleryRefused: 'This app may not add to your gallery. Allow it in the system’s settings.',
   deleted_one: '{{count}} photo deleted.',
   deleted_other: '{{count}} photos deleted.',
   editAgain: 'Edit again',
   dimensions: 'Dimensions',
   fileSize: 'File size',
+  folderFailed: 'A photo could not be written to that folder. Try another.',
+  missing: 'A photo’s file is missing from the device, so nothing was sent.',
+  sendNegativesTitle: 'Send without converting?',
+  sendNegatives:
+    'Not converted: {{number}}. These go as the camera took them, so a negative stays a negative.',
 };

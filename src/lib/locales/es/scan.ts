@@ -48,7 +48,10 @@ export const scan = {
     failed: 'No se pudo cargar la imagen. Inténtalo de nuevo.',
     capture: 'La cámara no hizo la foto. Inténtalo de nuevo.',
     blankFrame: 'El fotograma {{frame}} parece vacío, así que está en Fotos sin convertir.',
+    manual: 'La cámara no aceptó ese ajuste. Prueba otro valor o el modo automático.',
   },
+  guideSize: 'Tamaño de la guía',
+  openFile: 'Abrir imagen desde Archivos',
 };
 
 export const editor = {
@@ -78,6 +81,12 @@ export const editor = {
   across: 'De izquierda a derecha',
   down: 'De arriba abajo',
   saving: 'Guardando… {{percent}} %',
+  fit: 'Ajusta el contorno al fotograma: arrástralo y mueve sus esquinas.',
+  baseAuto: 'Base: automática',
+  baseTapped: 'Base: elegida con un toque',
+  bareLight: 'Ese punto es luz directa, no la base. Toca el borde limpio de la película.',
+  blueClipped:
+    'El azul está recortado y los colores saldrán mal. Repite con luz más azul y tapa la luz alrededor de la película.',
 };
 
 export const photos = {
@@ -90,7 +99,8 @@ export const photos = {
   copyToFolder: 'Copiar a carpeta',
   addToGallery: 'Añadir a la galería',
   sent: 'Copiado.',
-  sendFailed: 'No se pudieron enviar las fotos. Comprueba el espacio libre y reinténtalo.',
+  sendFailed:
+    'No se pudieron enviar las fotos. La causa está en Ajustes, en «Compartir diagnóstico».',
   galleryRefused: 'Esta app no puede añadir a tu galería. Permítelo en los ajustes del sistema.',
   deleted_one: '{{count}} foto eliminada.',
   deleted_many: '{{count}} fotos eliminadas.',
@@ -98,4 +108,9 @@ export const photos = {
   editAgain: 'Volver a editar',
   dimensions: 'Dimensiones',
   fileSize: 'Tamaño del archivo',
+  folderFailed: 'No se pudo escribir una foto en esa carpeta. Prueba con otra.',
+  missing: 'Falta el archivo de una foto en el dispositivo, así que no se envió nada.',
+  sendNegativesTitle: '¿Enviar sin convertir?',
+  sendNegatives:
+    'Sin convertir: {{number}}. Se envían tal como se tomaron, así que un negativo sigue siendo un negativo.',
 };

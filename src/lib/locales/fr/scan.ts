@@ -48,7 +48,11 @@ export const scan = {
     failed: 'L’image n’a pas pu être chargée. Réessayez.',
     capture: 'Aucune photo n’a été prise. Réessayez.',
     blankFrame: 'La vue {{frame}} semble vierge : elle est dans Photos, non convertie.',
+    manual:
+      'L’appareil photo a refusé ce réglage. Essayez une autre valeur ou le mode automatique.',
   },
+  guideSize: 'Taille du cadre',
+  openFile: 'Ouvrir une image depuis Fichiers',
 };
 
 export const editor = {
@@ -78,6 +82,12 @@ export const editor = {
   across: 'De gauche à droite',
   down: 'De haut en bas',
   saving: 'Enregistrement… {{percent}} %',
+  fit: 'Ajustez le cadre à la vue : faites-le glisser, ainsi que ses coins.',
+  baseAuto: 'Support : automatique',
+  baseTapped: 'Support : choisi au toucher',
+  bareLight: 'Ce point est de la lumière nue, pas le support. Touchez le bord vierge du film.',
+  blueClipped:
+    'Le bleu est écrêté, les couleurs seront faussées. Reprenez la vue sous une lumière plus bleue, en masquant le pourtour du film.',
 };
 
 export const photos = {
@@ -90,7 +100,8 @@ export const photos = {
   copyToFolder: 'Copier dans un dossier',
   addToGallery: 'Ajouter à la galerie',
   sent: 'Copié.',
-  sendFailed: 'Les photos n’ont pas pu être envoyées. Vérifiez l’espace libre et réessayez.',
+  sendFailed:
+    'Les photos n’ont pas pu être envoyées. La cause figure dans les réglages, sous « Partager le diagnostic ».',
   galleryRefused:
     'Cette app ne peut pas ajouter à votre galerie. Autorisez-la dans les réglages du système.',
   deleted_one: '{{count}} photo supprimée.',
@@ -99,4 +110,9 @@ export const photos = {
   editAgain: 'Remodifier',
   dimensions: 'Dimensions',
   fileSize: 'Taille du fichier',
+  folderFailed: 'Une photo n’a pas pu être écrite dans ce dossier. Essayez-en un autre.',
+  missing: 'Le fichier d’une photo manque sur l’appareil ; rien n’a été envoyé.',
+  sendNegativesTitle: 'Envoyer sans convertir ?',
+  sendNegatives:
+    'Non converties : {{number}}. Elles partent telles qu’elles ont été prises : un négatif reste un négatif.',
 };

@@ -48,7 +48,10 @@ export const scan = {
     failed: 'Impossibile caricare l’immagine. Riprova.',
     capture: 'La fotocamera non ha scattato. Riprova.',
     blankFrame: 'Il fotogramma {{frame}} sembra vuoto, quindi è in Foto senza conversione.',
+    manual: 'La fotocamera non ha accettato l’impostazione. Prova un altro valore o l’automatico.',
   },
+  guideSize: 'Dimensione guida',
+  openFile: 'Apri immagine da File',
 };
 
 export const editor = {
@@ -79,6 +82,12 @@ export const editor = {
   across: 'Da sinistra a destra',
   down: 'Dall’alto in basso',
   saving: 'Salvataggio… {{percent}} %',
+  fit: 'Adatta il contorno al fotogramma: trascinalo e sposta gli angoli.',
+  baseAuto: 'Supporto: automatico',
+  baseTapped: 'Supporto: scelto con un tocco',
+  bareLight: 'Quel punto è luce diretta, non il supporto. Tocca il bordo pulito della pellicola.',
+  blueClipped:
+    'Il blu è tagliato e i colori saranno falsati. Riprova con una luce più blu e copri la luce attorno alla pellicola.',
 };
 
 export const photos = {
@@ -91,7 +100,8 @@ export const photos = {
   copyToFolder: 'Copia in cartella',
   addToGallery: 'Aggiungi a Galleria',
   sent: 'Copiato.',
-  sendFailed: 'Impossibile inviare le foto. Controlla lo spazio libero e riprova.',
+  sendFailed:
+    'Impossibile inviare le foto. La causa è nelle impostazioni, in «Condividi diagnostica».',
   galleryRefused:
     'Questa app non può aggiungere alla galleria. Consentilo nelle impostazioni di sistema.',
   deleted_one: '{{count}} foto eliminata.',
@@ -100,4 +110,9 @@ export const photos = {
   editAgain: 'Modifica ancora',
   dimensions: 'Dimensioni',
   fileSize: 'Dimensione del file',
+  folderFailed: 'Impossibile scrivere una foto in quella cartella. Provane un’altra.',
+  missing: 'Il file di una foto manca dal dispositivo, quindi non è stato inviato nulla.',
+  sendNegativesTitle: 'Inviare senza convertire?',
+  sendNegatives:
+    'Non convertite: {{number}}. Vengono inviate così come sono state scattate: un negativo resta un negativo.',
 };

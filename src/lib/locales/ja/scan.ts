@@ -47,7 +47,10 @@ export const scan = {
     failed: '画像を読み込めませんでした。再試行してください。',
     capture: '撮影できませんでした。再試行してください。',
     blankFrame: 'コマ{{frame}}は未露光のようです。変換せずに写真へ保存しました。',
+    manual: 'カメラがその設定を受け付けませんでした。別の値か自動を試してください。',
   },
+  guideSize: 'ガイドの大きさ',
+  openFile: 'ファイルから画像を開く',
 };
 
 export const editor = {
@@ -77,6 +80,12 @@ export const editor = {
   across: '左右の位置',
   down: '上下の位置',
   saving: '保存中… {{percent}} %',
+  fit: '枠とその角をドラッグして、コマに合わせてください。',
+  baseAuto: 'フィルムベース：自動',
+  baseTapped: 'フィルムベース：タップで指定',
+  bareLight: 'そこは光源そのもので、ベースではありません。フィルムの透明な縁をタップしてください。',
+  blueClipped:
+    '青がつぶれているため、色がずれます。より青い光を使い、フィルムの周りの光を覆って撮り直してください。',
 };
 
 export const photos = {
@@ -89,10 +98,14 @@ export const photos = {
   copyToFolder: 'フォルダにコピー',
   addToGallery: 'ギャラリーに追加',
   sent: 'コピーしました。',
-  sendFailed: '写真を送れませんでした。空き容量を確認して再試行してください。',
+  sendFailed: '写真を送れませんでした。原因は設定の「診断情報を共有」で確認できます。',
   galleryRefused: 'ギャラリーへの追加が許可されていません。システムの設定で許可してください。',
   deleted_other: '{{count}}枚の写真を削除しました。',
   editAgain: '再編集',
   dimensions: '画像サイズ',
   fileSize: 'ファイルサイズ',
+  folderFailed: 'そのフォルダに写真を書き込めませんでした。別のフォルダを試してください。',
+  missing: '写真のファイルが端末にないため、何も送っていません。',
+  sendNegativesTitle: '変換せずに送りますか？',
+  sendNegatives: '未変換：{{number}}。撮影したままの状態で送られるため、ネガはネガのままです。',
 };

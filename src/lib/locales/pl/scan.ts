@@ -47,7 +47,10 @@ export const scan = {
     failed: 'Nie udało się wczytać obrazu. Spróbuj ponownie.',
     capture: 'Aparat nie zrobił zdjęcia. Spróbuj ponownie.',
     blankFrame: 'Klatka {{frame}} wygląda na pustą, więc jest w Zdjęciach bez konwersji.',
+    manual: 'Aparat nie przyjął tego ustawienia. Spróbuj innej wartości lub trybu automatycznego.',
   },
+  guideSize: 'Rozmiar ramki',
+  openFile: 'Otwórz obraz z plików',
 };
 
 export const editor = {
@@ -77,6 +80,12 @@ export const editor = {
   across: 'Od lewej do prawej',
   down: 'Z góry na dół',
   saving: 'Zapisywanie… {{percent}} %',
+  fit: 'Dopasuj ramkę do klatki: przeciągaj ją i jej rogi.',
+  baseAuto: 'Podłoże: automatyczne',
+  baseTapped: 'Podłoże: wskazane dotknięciem',
+  bareLight: 'To samo światło, a nie podłoże. Dotknij czystego brzegu filmu.',
+  blueClipped:
+    'Niebieski jest obcięty, więc kolory będą przekłamane. Powtórz zdjęcie w bardziej niebieskim świetle i zasłoń światło wokół filmu.',
 };
 
 export const photos = {
@@ -89,7 +98,8 @@ export const photos = {
   copyToFolder: 'Kopiuj do folderu',
   addToGallery: 'Dodaj do galerii',
   sent: 'Skopiowano.',
-  sendFailed: 'Nie udało się wysłać zdjęć. Sprawdź wolne miejsce i spróbuj ponownie.',
+  sendFailed:
+    'Nie udało się wysłać zdjęć. Przyczynę podaje „Udostępnij diagnostykę” w ustawieniach.',
   galleryRefused: 'Aplikacja nie może dodawać do galerii. Zezwól na to w ustawieniach systemu.',
   deleted_one: 'Usunięto {{count}} zdjęcie.',
   deleted_few: 'Usunięto {{count}} zdjęcia.',
@@ -98,4 +108,9 @@ export const photos = {
   editAgain: 'Edytuj ponownie',
   dimensions: 'Wymiary',
   fileSize: 'Rozmiar pliku',
+  folderFailed: 'Nie udało się zapisać zdjęcia w tym folderze. Wybierz inny.',
+  missing: 'Na urządzeniu brakuje pliku jednego ze zdjęć, więc nic nie wysłano.',
+  sendNegativesTitle: 'Wysłać bez konwersji?',
+  sendNegatives:
+    'Bez konwersji: {{number}}. Zostaną wysłane tak, jak je zrobiono, więc negatyw pozostanie negatywem.',
 };

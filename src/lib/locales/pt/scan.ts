@@ -47,7 +47,10 @@ export const scan = {
     failed: 'Não foi possível carregar a imagem. Tente de novo.',
     capture: 'A câmera não tirou a foto. Tente de novo.',
     blankFrame: 'O quadro {{frame}} parece vazio, então está em Fotos sem conversão.',
+    manual: 'A câmera não aceitou esse ajuste. Tente outro valor ou o modo automático.',
   },
+  guideSize: 'Tamanho da guia',
+  openFile: 'Abrir imagem de Arquivos',
 };
 
 export const editor = {
@@ -77,6 +80,12 @@ export const editor = {
   across: 'Da esquerda à direita',
   down: 'De cima a baixo',
   saving: 'Salvando… {{percent}} %',
+  fit: 'Ajuste o contorno ao quadro: arraste-o e mova os cantos.',
+  baseAuto: 'Base: automática',
+  baseTapped: 'Base: escolhida com um toque',
+  bareLight: 'Esse ponto é luz direta, não a base. Toque na borda limpa do filme.',
+  blueClipped:
+    'O azul está cortado e as cores sairão erradas. Refaça com luz mais azul e cubra a luz ao redor do filme.',
 };
 
 export const photos = {
@@ -89,7 +98,8 @@ export const photos = {
   copyToFolder: 'Copiar para pasta',
   addToGallery: 'Salvar na galeria',
   sent: 'Copiado.',
-  sendFailed: 'Não foi possível enviar as fotos. Verifique o espaço livre e tente de novo.',
+  sendFailed:
+    'Não foi possível enviar as fotos. A causa está nos ajustes, em “Compartilhar diagnóstico”.',
   galleryRefused: 'Este app não pode salvar na galeria. Permita nas configurações do sistema.',
   deleted_one: '{{count}} foto excluída.',
   deleted_many: '{{count}} fotos excluídas.',
@@ -97,4 +107,9 @@ export const photos = {
   editAgain: 'Editar de novo',
   dimensions: 'Dimensões',
   fileSize: 'Tamanho do arquivo',
+  folderFailed: 'Não foi possível gravar uma foto nessa pasta. Tente outra.',
+  missing: 'O arquivo de uma foto não está no aparelho, por isso nada foi enviado.',
+  sendNegativesTitle: 'Enviar sem converter?',
+  sendNegatives:
+    'Não convertidas: {{number}}. Elas vão como foram tiradas, então um negativo continua negativo.',
 };

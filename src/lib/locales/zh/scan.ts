@@ -46,7 +46,10 @@ export const scan = {
     failed: '无法加载图片。请重试。',
     capture: '相机未能拍摄。请重试。',
     blankFrame: '第 {{frame}} 帧似乎是空白的，已存入“照片”但未转换。',
+    manual: '相机未接受该设置。请换一个值，或使用自动。',
   },
+  guideSize: '取景框大小',
+  openFile: '从文件打开图片',
 };
 
 export const editor = {
@@ -76,6 +79,11 @@ export const editor = {
   across: '左右位置',
   down: '上下位置',
   saving: '保存中… {{percent}}%',
+  fit: '拖动边框及其四角，使其与画面对齐。',
+  baseAuto: '片基：自动',
+  baseTapped: '片基：轻点选取',
+  bareLight: '该处是光源，不是片基。请轻点胶片的透明边缘。',
+  blueClipped: '蓝色通道已溢出，颜色会有偏差。请用更蓝的光重拍，并遮住胶片周围的光。',
 };
 
 export const photos = {
@@ -88,10 +96,14 @@ export const photos = {
   copyToFolder: '复制到文件夹',
   addToGallery: '存入相册',
   sent: '已复制。',
-  sendFailed: '无法发送照片。请检查可用空间后重试。',
+  sendFailed: '无法发送照片。原因见设置中的“分享诊断信息”。',
   galleryRefused: '本应用无权存入相册。请在系统设置中允许。',
   deleted_other: '已删除 {{count}} 张照片。',
   editAgain: '重新编辑',
   dimensions: '尺寸',
   fileSize: '文件大小',
+  folderFailed: '无法将照片写入该文件夹。请换一个试试。',
+  missing: '设备上缺少某张照片的文件，因此未发送任何内容。',
+  sendNegativesTitle: '不转换就发送？',
+  sendNegatives: '未转换：{{number}}。它们将按拍摄原样发送，底片仍是底片。',
 };
