@@ -1,5 +1,6 @@
+import { PICTURE_TYPES } from '../../lib/scan/pictureFile';
 import { blobSource, storedFile } from './files.web';
-import type { Exchange } from './types';
+import type { Exchange, Incoming } from './types';
 
 async function download(paths: readonly string[]): Promise<void> {
   for (const path of paths) {
@@ -17,20 +18,25 @@ async function download(paths: readonly string[]): Promise<void> {
 const downloadOnly = (paths: readonly string[]): Promise<boolean> =>
   download(paths).then(() => false);
 
+const incoming = (blob: Blob): Incoming => ({ ...blobSource(blob), release: () => undefined });
+
+const pick: Exchange['pick'] = (mimeTypes) =>
+  new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept: mimeTypes.join(),
+    });
+    const answer = (): void => resolve(input.files?.[0] ? incoming(input.files[0]) : null);
+    input.addEventListener('change', answer);
+    input.addEventListener('cancel', answer);
+    input.click();
+  });
+
 /** In a browser, every way out is a download. */
 export const exchange: Exchange = {
-  pick: (mimeTypes) =>
-    new Promise((resolve) => {
-      const input = Object.assign(document.createElement('input'), {
-        type: 'file',
-        accept: mimeTypes.join(),
-      });
-      const answer = (): void => resolve(input.files?.[0] ? blobSource(input.files[0]) : null);
-      input.addEventListener('change', answer);
-      input.addEventListener('cancel', answer);
-      input.click();
-    }),
-  captured: async (uri) => blobSource(await (await fetch(uri)).blob()),
+  pick,
+  pickPhoto: () => pick(PICTURE_TYPES),
+  captured: async (uri) => incoming(await (await fetch(uri)).blob()),
   share: download,
   copyToFolder: downloadOnly,
   addToGallery: downloadOnly,

@@ -12,12 +12,20 @@ export interface Files {
   address(path: string): Promise<{ uri: string; release(): void } | null>;
 }
 
+/** A file from outside the app. */
+export interface Incoming extends Source {
+  /** Removes any copy that was made in order to read it. */
+  release(): void;
+}
+
 /** The ways in and out of the app. */
 export interface Exchange {
   /** Null if the user cancels. */
-  pick(mimeTypes: readonly string[]): Promise<Source | null>;
+  pick(mimeTypes: readonly string[]): Promise<Incoming | null>;
+  /** Picks from the photo library, which turns HEIC into JPEG. A browser offers its files. */
+  pickPhoto(): Promise<Incoming | null>;
   /** The picture that a camera has left at this address. */
-  captured(uri: string): Promise<Source>;
+  captured(uri: string): Promise<Incoming>;
   share(paths: readonly string[]): Promise<void>;
   /** Resolves to false where the system shows the outcome itself, or the user cancels. */
   copyToFolder(paths: readonly string[]): Promise<boolean>;
