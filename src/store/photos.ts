@@ -1,3 +1,4 @@
+import { Refusal } from '../lib/refusal';
 import type { Photo } from '../lib/schema/photo';
 import type { Files } from '../services/files/types';
 import type { PhotoFiles } from './parts/photoFiles';
@@ -8,9 +9,10 @@ const UNDO_DELETE_MS = 5000;
 type Way = 'share' | 'copyToFolder' | 'addToGallery';
 
 export interface PhotosSlice {
-  /** The ids of the latest deletion, while it can be undone. */
+  /** The photos whose deletion can still be undone. Each deletion has its own time. */
   readonly justDeleted: readonly string[];
   deletePhotos(ids: readonly string[]): Promise<void>;
+  /** Brings back all of `justDeleted`. */
   undoDelete(): Promise<void>;
   /** Sends the positives out of the app. Resolves to true if the app should say that it is done. */
   sendPhotos(way: Way, photos: readonly Photo[]): Promise<boolean>;
@@ -24,7 +26,8 @@ export function createPhotosSlice(context: SliceContext, photoFiles: PhotoFiles)
     get().library.photos.filter(({ id }) => ids.includes(id));
   const purgeDeleted = (photos: readonly Photo[]): Promise<void> =>
     photoFiles.purge(photos.filter(({ deletedAt }) => deletedAt));
-  let keep: (() => void) | undefined;
+  /** What cancels each purge that is to come. */
+  const purges = new Set<() => void>();
 
   subscribe(({ libraryWhole, library }, before) => {
     if (libraryWhole && !before.libraryWhole) void purgeDeleted(library.photos);
@@ -37,23 +40,31 @@ export function createPhotosSlice(context: SliceContext, photoFiles: PhotoFiles)
         log.failure('showing a photo')(error);
         return null;
       }),
-    deletePhotos(justDeleted) {
-      set({ justDeleted });
-      keep = clock.after(UNDO_DELETE_MS, () => {
-        if (get().justDeleted === justDeleted) set({ justDeleted: [] });
-        void purgeDeleted(withIds(justDeleted));
+    deletePhotos(ids) {
+      set({ justDeleted: [...get().justDeleted, ...ids] });
+      const cancel = clock.after(UNDO_DELETE_MS, () => {
+        purges.delete(cancel);
+        set({ justDeleted: get().justDeleted.filter((id) => !ids.includes(id)) });
+        void purgeDeleted(withIds(ids));
       });
-      return photoFiles.mark(withIds(justDeleted), get().stamp().now);
+      purges.add(cancel);
+      return photoFiles.mark(withIds(ids), get().stamp().now);
     },
     undoDelete() {
-      keep?.();
+      for (const cancel of purges) cancel();
+      purges.clear();
       const photos = withIds(get().justDeleted);
       set({ justDeleted: [] });
       return photoFiles.mark(photos, null);
     },
     async sendPhotos(way, photos) {
       const paths = photos.map(({ output, sourcePath }) => output?.path ?? sourcePath);
-      const send = (): Promise<boolean | void> => exchange[way](paths);
+      async function send(): Promise<boolean | void> {
+        for (const path of paths) {
+          if (!(await files.open(path))) throw new Refusal('photos.missing');
+        }
+        return exchange[way](paths);
+      }
       return (await get().attempt('photos', send, 'photos.sendFailed')) === true;
     },
   };

@@ -4,6 +4,8 @@ import type { SliceContext } from '../types';
 import type { Keeper } from './keeper';
 
 export interface PhotoFiles {
+  /** Stores the record. If it cannot, it rejects, and takes back any files just written for it. */
+  store(photo: Photo, newFiles?: readonly string[]): Promise<Photo>;
   /** Removes files that no record names, with their thumbnails. */
   discard(paths: readonly string[]): Promise<void>;
   /** Marks photos as deleted, or as not. It holds even on a full disk, where deleting must work. */
@@ -28,6 +30,15 @@ export function createPhotoFiles(context: SliceContext, keeper: Keeper): PhotoFi
       .catch(log.failure('marking photos'));
 
   return {
+    async store(photo, newFiles = []) {
+      try {
+        await keeper.commit(() => [put('photos', photo)]);
+        return photo;
+      } catch (error) {
+        await discard(newFiles);
+        throw error;
+      }
+    },
     discard,
     mark,
     async purge(photos) {
