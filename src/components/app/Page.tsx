@@ -4,6 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useProblemHere } from '../navigation/useProblemHere';
+import { UndoDelete } from '../photos/UndoDelete';
 import { space, target } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { Button } from '../ui/Button';
@@ -30,6 +32,7 @@ export function Page({ title, tabRoot, action, footer, children }: Props): React
   const navigation = useNavigation();
   const timerOpen = useApp((state) => state.timerOpen);
   const onTop = useIsFocused() && !timerOpen;
+  const problemHere = useProblemHere();
   const borderColor = useTheme().colours.line;
 
   return (
@@ -55,10 +58,11 @@ export function Page({ title, tabRoot, action, footer, children }: Props): React
         </Text>
         {action}
       </Row>
-      {onTop && <ErrorMessage style={styles.error} />}
+      {onTop && problemHere && <ErrorMessage style={styles.error} />}
       <Column grow style={styles.content}>
         {children}
       </Column>
+      {onTop && <UndoDelete />}
       {!!footer && <Column style={[styles.footer, { borderColor }]}>{footer}</Column>}
     </Frame>
   );

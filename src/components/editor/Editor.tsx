@@ -1,89 +1,65 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import Mirror from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { sampleBase } from '../../lib/scan/base';
-import { cropOf, inSource, mirror, rotate, viewSize, type Point } from '../../lib/scan/geometry';
+import { sampleBase, type NotBase } from '../../lib/scan/base';
+import { inSource, type Point } from '../../lib/scan/geometry';
 import { analysisFor, renderingFor } from '../../lib/scan/rendering';
-import { isBlank } from '../../lib/scan/tone';
+import { isBlueClipped } from '../../lib/scan/tone';
 import type { Photo } from '../../lib/schema/photo';
 import type { OutputFormat } from '../../lib/schema/settings';
 import type { Capture } from '../../services/scan/types';
 import { Page } from '../app/Page';
 import { useApp } from '../app/storeHooks';
-import { useLeaveGuard } from '../app/useLeaveGuard';
 import { FilmTypeChoice, OutputChoice } from '../scan/choices';
 import { Framed } from '../scan/Framed';
 import { space } from '../theme/metrics';
 import { Button } from '../ui/Button';
-import { Column, Row } from '../ui/layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Scroll } from '../ui/Scroll';
 import { Text } from '../ui/Text';
 import { ControlsLocked } from '../ui/Touchable';
-import { useBusy } from '../ui/useBusy';
 import { CropControls } from './CropControls';
+import { Hint } from './Hint';
 import { Preview } from './Preview';
 import { ToneControls } from './ToneControls';
+import { Tools } from './Tools';
+import { useCrop } from './useCrop';
+import { useSaving } from './useSaving';
 import { useTreatment } from './useTreatment';
+
+/** Of the window's height. It is fixed so that nothing below can move the tools under a finger. */
+const PREVIEW_SHARE = 0.42;
 
 interface Props {
   readonly photo: Photo;
   readonly capture: Capture;
   readonly output: OutputFormat;
+  readonly picked: boolean;
 }
 
-export function Editor({ photo, capture, ...props }: Props): ReactElement {
+export function Editor({ photo, capture, picked, ...props }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const savePositive = useApp((state) => state.savePositive);
   const waiting = useApp((state) => state.waitingForGap);
-  const editing = useTreatment(photo);
-  const { shown, settled, commit, undo, redo } = editing;
+  const previewHeight = Math.round(useWindowDimensions().height * PREVIEW_SHARE);
   const [output, setOutput] = useState(props.output);
-  const [percent, setPercent] = useState<number | null>(null);
-  const [onHolder, setOnHolder] = useState(false);
-  const allowLeaving = useLeaveGuard(undo !== null);
+  const [refusal, setRefusal] = useState<NotBase | null>(null);
+  const editing = useTreatment(photo, () => setRefusal(null));
+  const { shown, settled, commit } = editing;
+  const cropping = useCrop(editing, capture);
+  const { percent, save } = useSaving(capture, editing.undo !== null);
 
-  // Pixels are counted when a gesture ends, never while a slider moves.
+  // Pixels are counted when a gesture ends, never while it goes on.
   const analysis = useMemo(() => analysisFor(capture, settled), [capture, settled]);
-  const rendering = useMemo(
-    () => renderingFor(capture, shown, analysis),
-    [capture, shown, analysis],
-  );
-  const negative = shown.filmType !== 'slide';
-  const guessed = shown.base === null && analysis.auto.guessed;
-  const baseHint = onHolder ? 'editor.holder' : guessed ? 'editor.guessed' : 'editor.tapBase';
-  const hint = isBlank(analysis) && !onHolder ? 'editor.blank' : negative && baseHint;
+  const look = useMemo(() => renderingFor(capture, shown, analysis), [capture, shown, analysis]);
 
   function tapBase(point: Point): void {
-    if (!negative || percent !== null) return;
-    const base = sampleBase(capture.pixels, inSource({ ...point, w: 0, h: 0 }, shown.edits));
-    setOnHolder(base === null);
-    if (base) commit({ ...shown, base });
+    if (shown.filmType === 'slide') return;
+    const spot = inSource({ ...point, w: 0, h: 0 }, shown.edits);
+    const base = sampleBase(capture.pixels, spot, analysis);
+    if (typeof base === 'string') setRefusal(base);
+    else commit({ ...shown, base });
   }
-  function autoBase(): void {
-    setOnHolder(false);
-    commit({ ...shown, base: null });
-  }
-  const orient = (turn: typeof rotate) => (): void =>
-    commit({ ...shown, edits: turn(shown.edits, cropOf(shown, capture)) });
-
-  const save = useBusy(async () => {
-    setPercent(0);
-    const saved = await savePositive({ ...photo, ...shown }, capture, output, (share) =>
-      setPercent(Math.floor(share * 20) * 5),
-    );
-    setPercent(null);
-    if (!saved || !navigation.isFocused()) return;
-    allowLeaving();
-    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Photos' }));
-  });
 
   return (
     <Page
@@ -93,7 +69,7 @@ export function Editor({ photo, capture, ...props }: Props): ReactElement {
           kind="primary"
           label={t('common.save')}
           disabled={percent !== null}
-          onPress={save}
+          onPress={() => void save({ ...photo, ...shown }, output)}
           testID="editor-save"
         />
       }
@@ -107,72 +83,29 @@ export function Editor({ photo, capture, ...props }: Props): ReactElement {
       }
     >
       <ControlsLocked value={percent !== null}>
-        <Column style={styles.preview}>
-          <Framed shape={viewSize(capture, shown.edits)} frame={rendering.crop}>
+        <View style={[styles.preview, { height: previewHeight }]}>
+          <Framed shape={cropping.view} frame={cropping.crop}>
             {(size) => (
-              <Preview {...size} capture={capture} rendering={rendering} onTap={tapBase} />
+              <Preview {...size} {...{ capture, look, editing, cropping }} onTap={tapBase} />
             )}
           </Framed>
-        </Column>
-        <Row gap="xs" style={styles.tools}>
-          <Button
-            kind="bare"
-            layout="icon"
-            icon={Undo2}
-            label={t('common.undo')}
-            disabled={!undo}
-            onPress={() => undo?.()}
-          />
-          <Button
-            kind="bare"
-            layout="icon"
-            icon={Redo2}
-            label={t('editor.redo')}
-            disabled={!redo}
-            onPress={() => redo?.()}
-          />
-          <Button
-            kind="bare"
-            layout="icon"
-            icon={RotateCw}
-            label={t('editor.rotate')}
-            onPress={orient(rotate)}
-          />
-          <Button
-            kind="bare"
-            layout="icon"
-            icon={Mirror}
-            label={t('editor.mirror')}
-            onPress={orient(mirror)}
-          />
-          <Button
-            layout="tile"
-            label={t('editor.autoBase')}
-            disabled={!negative}
-            onPress={autoBase}
-            testID="editor-auto-base"
-            style={styles.grow}
-          />
-        </Row>
+        </View>
+        <Tools editing={editing} crop={cropping.crop} />
+        <Hint treatment={settled} {...{ analysis, refusal, picked }} />
         <Scroll padded style={styles.grow} contentContainerStyle={styles.controls}>
-          {hint && (
-            <Text
-              live
-              variant="small"
-              tone={hint === 'editor.tapBase' ? 'muted' : 'accent'}
-              testID="editor-hint"
-            >
-              {t(hint)}
-            </Text>
-          )}
           <FilmTypeChoice
             value={shown.filmType}
             onChange={(filmType) => commit({ ...shown, filmType })}
             testID="editor-film"
           />
+          {isBlueClipped(analysis) && (
+            <Text live variant="small" tone="accent" testID="editor-clipped">
+              {t('editor.blueClipped')}
+            </Text>
+          )}
+          <CropControls editing={editing} cropping={cropping} />
+          <ToneControls editing={editing} analysis={analysis} curves={look.curves} />
           <OutputChoice value={output} onChange={setOutput} testID="editor-output" />
-          <ToneControls editing={editing} analysis={analysis} curves={rendering.curves} />
-          <CropControls editing={editing} source={capture} />
         </Scroll>
       </ControlsLocked>
     </Page>
@@ -180,8 +113,7 @@ export function Editor({ photo, capture, ...props }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  preview: { flex: 1 },
-  tools: { paddingLeft: space.xs, paddingRight: space.lg, paddingVertical: space.xs },
+  preview: { paddingHorizontal: space.md, paddingVertical: space.xs },
   grow: { flex: 1 },
   controls: { gap: space.md, paddingTop: space.xs },
 });

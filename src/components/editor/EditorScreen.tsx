@@ -16,9 +16,9 @@ export function EditorScreen({ route: { params } }: Props): ReactElement {
   const { t } = useTranslation();
   const store = useAppStore();
   const [photo] = useState(store.getState().library.photos.find(({ id }) => id === params.photoId));
-  const [capture, setCapture] = useState<Capture | null>(null);
+  /** Null if it could not be opened. */
+  const [capture, setCapture] = useState<Capture | null>();
   const waiting = useApp((state) => state.waitingForGap);
-  const failed = useApp((state) => state.problem !== null);
   const defaultOutput = useApp((state) => state.settings.outputFormat);
 
   useEffect(() => {
@@ -33,11 +33,13 @@ export function EditorScreen({ route: { params } }: Props): ReactElement {
 
   if (photo && capture) {
     const output = params.output ?? photo.output?.format ?? defaultOutput;
-    return <Editor photo={photo} capture={capture} output={output} />;
+    return <Editor photo={photo} capture={capture} output={output} picked={!!params.picked} />;
   }
   return (
     <Page title={t('editor.title')}>
-      {!failed && <EmptyState>{t(waiting ? 'scan.waiting' : 'scan.loading')}</EmptyState>}
+      {photo && capture === undefined && (
+        <EmptyState>{t(waiting ? 'scan.waiting' : 'scan.loading')}</EmptyState>
+      )}
     </Page>
   );
 }

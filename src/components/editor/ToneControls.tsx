@@ -6,6 +6,7 @@ import { Polyline, Svg } from 'react-native-svg';
 import { channels } from '../../lib/scan/pixels';
 import { positiveHistogram, type Analysis, type Curves } from '../../lib/scan/tone';
 import { channelColours } from '../theme/lightColours';
+import { useTheme } from '../theme/ThemeContext';
 import { Section } from '../ui/layout';
 import { EditSlider } from './EditSlider';
 import type { Editing } from './useTreatment';
@@ -20,16 +21,21 @@ interface Props {
 
 function Histogram({ analysis, curves }: Omit<Props, 'editing'>): ReactElement {
   const { t } = useTranslation();
-  const bars = channels.map((channel) => positiveHistogram(analysis, curves, channel, BINS));
+  const { colours } = useTheme();
+  // Black-and-white has three lines only once it has been tinted.
+  const neutral =
+    curves.grey && [curves.g, curves.b].every((curve) => curve.join() === curves.r.join());
+  const lines = neutral ? (['g'] as const) : channels;
+  const bars = lines.map((channel) => positiveHistogram(analysis, curves, channel, BINS));
   const tallest = Math.max(1, ...bars.flat());
   return (
     <View accessible role="img" aria-label={t('editor.histogram')} testID="editor-histogram">
       <Svg width="100%" height={64} viewBox="0 0 310 64" preserveAspectRatio="none">
-        {channels.map((channel, index) => (
+        {lines.map((channel, index) => (
           <Polyline
             key={channel}
             fill="none"
-            stroke={channelColours[channel]}
+            stroke={neutral ? colours.text : channelColours[channel]}
             strokeWidth={1.5}
             points={bars[index]
               ?.map((count, bin) => `${bin * 10},${63 - (62 * count) / tallest}`)

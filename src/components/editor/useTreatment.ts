@@ -15,7 +15,7 @@ export interface Editing {
   readonly redo: (() => void) | null;
 }
 
-export function useTreatment(initial: Treatment): Editing {
+export function useTreatment(initial: Treatment, onStep: () => void): Editing {
   const [history, setHistory] = useState<History<Treatment>>({
     past: [],
     present: initial,
@@ -25,6 +25,7 @@ export function useTreatment(initial: Treatment): Editing {
   function step(change: (before: History<Treatment>) => History<Treatment>): void {
     setDraft(null);
     setHistory(change);
+    onStep();
   }
   return {
     shown: draft ?? history.present,

@@ -44,7 +44,8 @@ const Stack = createNativeStackNavigator({
     ChemicalEditor: ChemicalEditorScreen,
     BatchEditor: BatchEditorScreen,
     Settings: SettingsScreen,
-    Editor: EditorScreen,
+    // An iPhone would take a drag of the crop or of a slider for a swipe back.
+    Editor: { screen: EditorScreen, options: { gestureEnabled: false } },
     LightPanel: LightPanelScreen,
     Photo: PhotoScreen,
   },

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { Photo } from '../../lib/schema/photo';
 import { useAppStore } from '../app/storeHooks';
 import { Button } from '../ui/Button';
+import { useConfirm } from '../ui/DialogHost';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/Text';
 
@@ -26,6 +27,7 @@ export function PhotoActions({
 }): ReactElement {
   const { t } = useTranslation();
   const { sendPhotos, deletePhotos } = useAppStore().getState();
+  const confirm = useConfirm();
   const [state, setState] = useState<'idle' | 'sending' | 'sent'>('idle');
   const tile = {
     layout: 'tile',
@@ -35,6 +37,13 @@ export function PhotoActions({
   } as const;
 
   async function send(way: (typeof ways)[number][0]): Promise<void> {
+    const number = photos.filter(({ output }) => !output).length;
+    const question = {
+      title: t('photos.sendNegativesTitle'),
+      body: t('photos.sendNegatives', { number }),
+      confirm: t(`photos.${way}`),
+    };
+    if (number > 0 && !(await confirm(question))) return;
     setState('sending');
     setState((await sendPhotos(way, photos)) ? 'sent' : 'idle');
   }

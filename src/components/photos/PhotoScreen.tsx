@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { filmFormatNames } from '../../lib/schema/photo';
+import { filmFormatNames } from '../../lib/schema/film';
 import { outputFormatNames } from '../../lib/schema/settings';
 import { Page } from '../app/Page';
 import { useApp, useFormat } from '../app/storeHooks';

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +8,12 @@ import type { Photo } from '../../lib/schema/photo';
 import { sortedBy } from '../../lib/sortedBy';
 import { Page } from '../app/Page';
 import { useApp, useFormat } from '../app/storeHooks';
+import { useWaitingFrames } from '../scan/useWaitingFrames';
 import { space } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/layout';
 import { useScrollProps } from '../ui/Scroll';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -67,8 +67,8 @@ function Tile({ photo, selected, onSelect }: TileProps): ReactElement {
 export function PhotosScreen(): ReactElement {
   const { t } = useTranslation();
   const { photos: all } = useApp((state) => state.library);
-  const count = useApp((state) => state.justDeleted.length);
-  const undoDelete = useApp((state) => state.undoDelete);
+  const inView = useIsFocused();
+  useWaitingFrames();
   const photos = useMemo(
     () =>
       sortedBy(
@@ -78,20 +78,13 @@ export function PhotosScreen(): ReactElement {
     [all],
   );
   const [ids, setIds] = useState<readonly string[] | null>(null);
+  if (ids && (!inView || photos.length === 0)) setIds(null);
   const selected = ids && photos.filter(({ id }) => ids.includes(id));
   const toggle = (id: string): void =>
     setIds((before) =>
       before?.includes(id) ? before.filter((each) => each !== id) : [...(before ?? []), id],
     );
 
-  const undo = count > 0 && (
-    <Row>
-      <Text live style={{ flex: 1 }}>
-        {t('photos.deleted', { count })}
-      </Text>
-      <Button label={t('common.undo')} onPress={() => void undoDelete()} testID="photos-undo" />
-    </Row>
-  );
   return (
     <Page
       tabRoot
@@ -104,7 +97,7 @@ export function PhotosScreen(): ReactElement {
           />
         )
       }
-      footer={selected ? <PhotoActions photos={selected} onDelete={() => setIds(null)} /> : undo}
+      footer={selected && <PhotoActions photos={selected} onDelete={() => setIds(null)} />}
     >
       <FlatList
         {...useScrollProps()}

@@ -32,7 +32,7 @@ export function AutoCamera({ ref, onReady, onError }: CameraProps): ReactElement
       facing="back"
       ratio="4:3"
       onCameraReady={ready}
-      onMountError={onError}
+      onMountError={({ message }) => onError(new Error(message))}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { channels } from '../../lib/scan/pixels';
 import { useApp } from '../app/storeHooks';
+import { UndoDelete } from '../photos/UndoDelete';
 import { lightColour, WHITE_LIGHT } from '../theme/lightColours';
 import { space } from '../theme/metrics';
 import { Button } from '../ui/Button';
@@ -28,6 +29,7 @@ export function LightPanelScreen(): ReactElement {
       style={{ flex: 1, justifyContent: 'flex-end', backgroundColor: lightColour(light) }}
     >
       <Column style={{ padding: space.sm, paddingBottom: bottom + space.sm }}>
+        <UndoDelete />
         {adjusting && (
           <Card>
             {channels.map((channel) => (

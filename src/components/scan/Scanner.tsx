@@ -6,27 +6,25 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Sun from 'lucide-react-native/icons/sun';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
-import { filmFormatNames } from '../../lib/schema/photo';
+import { nextFrame } from '../../lib/scan/roll';
+import { filmFormatNames } from '../../lib/schema/film';
 import type { OutputFormat } from '../../lib/schema/settings';
-import type { ScanOptions } from '../../store/scan';
 import { useApp, useAppStore } from '../app/storeHooks';
 import { space } from '../theme/metrics';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/layout';
-import { Toggle } from '../ui/Toggle';
 import { useBusy } from '../ui/useBusy';
 import type { CameraHandle } from './camera';
 import { CameraDenied } from './CameraDenied';
-import { FilmTypeChoice, FormatChoice, OutputChoice } from './choices';
+import { CameraSettings } from './CameraSettings';
 import { ManualControls } from './ManualControls';
 import { SettingsSheet } from './SettingsSheet';
 import { useCameraAccess } from './useCameraAccess';
 import { useManualMode } from './useManualMode';
+import { useWaitingFrames } from './useWaitingFrames';
 import { Viewfinder } from './Viewfinder';
-
-const SINGLE = { rollId: null, frameNo: null };
 
 export function Scanner(): ReactElement {
   const { t } = useTranslation();
@@ -38,17 +36,13 @@ export function Scanner(): ReactElement {
   const manual = useManualMode();
   const camera = useRef<CameraHandle>(null);
   const [ready, setReady] = useState(false);
-  const [options, setOptions] = useState<ScanOptions>({
-    format: '135',
-    filmType: 'colorNeg',
-    ...SINGLE,
-  });
-  const change = (part: Partial<ScanOptions>): void =>
-    setOptions((before) => ({ ...before, ...part }));
+  const { filmFormat, filmType, roll, outputFormat } = useApp((state) => state.settings);
+  const photos = useApp((state) => state.library.photos);
   const [chosenOutput, setOutput] = useState<OutputFormat>();
-  const output = useApp((state) => chosenOutput ?? state.settings.outputFormat);
+  const output = roll?.output ?? chosenOutput ?? outputFormat;
   const [sheetOpen, setSheetOpen] = useState(false);
   const [light, setLight] = useState<number | null>(null);
+  useWaitingFrames();
 
   const take = (rough?: boolean): Promise<string | null | undefined> => {
     app.dismissProblem();
@@ -56,29 +50,34 @@ export function Scanner(): ReactElement {
   };
   const shoot = useBusy(async () => {
     const uri = await take();
-    const photo = uri ? await app.addCapture(uri, options) : null;
-    if (!photo) return;
-    if (photo.frameNo === null) return navigation.navigate('Editor', { photoId: photo.id, output });
-    change({ frameNo: photo.frameNo + 1 });
-    void app.convertInTurn(photo, output);
+    const photo = uri ? await app.addCapture(uri) : null;
+    if (photo && !photo.rollId) navigation.navigate('Editor', { photoId: photo.id, output });
   });
-  const pick = useBusy(async () => {
+  async function open(from: 'library' | 'files'): Promise<void> {
     app.dismissProblem();
-    const photo = await app.addPickedPicture({ ...options, ...SINGLE });
+    setSheetOpen(false);
+    const photo = await app.addPickedPicture(from);
     if (photo) navigation.navigate('Editor', { photoId: photo.id, output, picked: true });
-  });
+  }
+  const openPhoto = useBusy(() => open('library'));
+  const openFile = useBusy(() => open('files'));
   const measure = useBusy(async () => {
     const uri = await take(true);
-    if (uri) setLight(await app.measureLight(uri, options.format));
+    if (uri) setLight(await app.measureLight(uri));
   });
   const tile = { layout: 'tile', style: styles.grow } as const;
 
   return (
     <Column grow style={{ gap: 0 }}>
-      <Column grow>
+      <Column grow style={{ gap: 0 }}>
         {granted === false && <CameraDenied />}
         {granted && inView && !timerOpen && (
-          <Viewfinder ref={camera} format={options.format} manual={manual} onReady={setReady} />
+          <Viewfinder
+            key={manual.module ? 'manual' : 'auto'}
+            ref={camera}
+            manual={manual}
+            onReady={setReady}
+          />
         )}
       </Column>
       <Column style={styles.controls}>
@@ -87,7 +86,7 @@ export function Scanner(): ReactElement {
             {...tile}
             kind="bare"
             icon={SlidersHorizontal}
-            label={`${filmFormatNames[options.format]} · ${t(`scan.filmTypes.${options.filmType}`)}`}
+            label={`${filmFormatNames[filmFormat]} · ${t(`scan.filmTypes.${filmType}`)}`}
             spokenLabel={t('scan.settings')}
             onPress={() => setSheetOpen(true)}
             testID="scan-settings"
@@ -120,7 +119,7 @@ export function Scanner(): ReactElement {
             large
             icon={FolderOpen}
             label={t('scan.open')}
-            onPress={pick}
+            onPress={openPhoto}
             testID="scan-open"
           />
           <Button
@@ -129,9 +128,7 @@ export function Scanner(): ReactElement {
             kind="primary"
             icon={CameraIcon}
             label={
-              options.frameNo === null
-                ? t('scan.shutter')
-                : t('scan.frame', { frame: options.frameNo })
+              roll ? t('scan.frame', { frame: nextFrame(photos, roll.id) }) : t('scan.shutter')
             }
             disabled={!ready}
             onPress={shoot}
@@ -142,24 +139,10 @@ export function Scanner(): ReactElement {
       {sheetOpen && inView && !timerOpen && (
         <SettingsSheet onClose={() => setSheetOpen(false)}>
           <ManualControls manual={manual} />
-          <FormatChoice
-            value={options.format}
-            onChange={(format) => change({ format })}
-            testID="scan-format"
-          />
-          <FilmTypeChoice
-            value={options.filmType}
-            onChange={(filmType) => change({ filmType })}
-            testID="scan-film"
-          />
-          <OutputChoice value={output} onChange={setOutput} testID="scan-output" />
-          <Toggle
-            label={t('scan.roll')}
-            hint={t('scan.rollHint')}
-            value={options.rollId !== null}
-            onChange={(on) => change(on ? { rollId: app.stamp().id, frameNo: 1 } : SINGLE)}
-            testID="scan-roll"
-          />
+          <CameraSettings output={output} onOutput={setOutput} />
+          {Platform.OS !== 'web' && (
+            <Button label={t('scan.openFile')} onPress={openFile} testID="scan-open-file" />
+          )}
         </SettingsSheet>
       )}
     </Column>

@@ -12,7 +12,7 @@ export interface CameraProps {
   readonly ref: Ref<CameraHandle>;
   /** Gives the proportions of the pictures that it will take. */
   readonly onReady: (shape: Size) => void;
-  readonly onError: () => void;
+  readonly onError: (error: unknown) => void;
 }
 
 export interface Exposure {

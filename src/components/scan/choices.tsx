@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { filmFormatNames, filmFormats, photoSchema, type Photo } from '../../lib/schema/photo';
+import {
+  filmFormatNames,
+  filmFormatSchema,
+  filmTypeSchema,
+  type FilmFormat,
+  type FilmType,
+} from '../../lib/schema/film';
 import { outputFormatNames, settingsSchema, type OutputFormat } from '../../lib/schema/settings';
 import { Choice } from '../ui/Choice';
 
@@ -12,25 +18,25 @@ interface Props<Value> {
   readonly testID: string;
 }
 
-export function FormatChoice(props: Props<Photo['format']>): ReactElement {
+export function FormatChoice(props: Props<FilmFormat>): ReactElement {
   const { t } = useTranslation();
   return (
     <Choice
       {...props}
       label={t('scan.format')}
-      values={filmFormats}
+      values={filmFormatSchema.options}
       nameOf={(value) => filmFormatNames[value]}
     />
   );
 }
 
-export function FilmTypeChoice(props: Props<Photo['filmType']>): ReactElement {
+export function FilmTypeChoice(props: Props<FilmType>): ReactElement {
   const { t } = useTranslation();
   return (
     <Choice
       {...props}
       label={t('scan.filmType')}
-      values={photoSchema.shape.filmType.options}
+      values={filmTypeSchema.options}
       nameOf={(value) => t(`scan.filmTypes.${value}`)}
     />
   );

@@ -1,13 +1,14 @@
 import NativeSlider from '@react-native-community/slider';
 import { useState, type KeyboardEvent, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { Range } from '../../lib/limits';
-import { target } from '../theme/metrics';
+import { space, target } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { Row } from './layout';
 import { Text } from './Text';
 import { useTouchGuard } from './touch/TouchArea';
+import { useDisabled } from './Touchable';
 
 const ARROWS: Readonly<Record<string, number>> = {
   ArrowLeft: -1,
@@ -22,6 +23,8 @@ interface Props extends Range {
   readonly value: number;
   /** How to show the value, if not as it is. */
   readonly shown?: string;
+  /** Puts the label beside the track, for a value that shows itself elsewhere. */
+  readonly inline?: boolean;
   readonly onChange: (value: number) => void;
   /** Called once, as the gesture ends. */
   readonly onDone?: (value: number) => void;
@@ -31,12 +34,14 @@ export function Slider({
   label,
   value,
   shown,
+  inline,
   min,
   max,
   onChange,
   onDone = onChange,
 }: Props): ReactElement {
   const { colours } = useTheme();
+  const disabled = useDisabled();
   const guard = useTouchGuard();
   // The thumb follows even a tap that is ignored, and only a new slider puts it back.
   const [ignored, setIgnored] = useState(0);
@@ -50,16 +55,16 @@ export function Slider({
     'aria-valuenow': value,
     onKeyDown({ key }: KeyboardEvent) {
       const step = ARROWS[key];
-      if (step) onDone(Math.max(min, Math.min(max, value + step * 5)));
+      if (step && !disabled) onDone(Math.max(min, Math.min(max, value + step * 5)));
     },
   };
   return (
-    <View>
-      <Row aria-hidden style={{ justifyContent: 'space-between' }}>
-        <Text variant="small" tone="muted">
+    <View style={inline && styles.inline}>
+      <Row aria-hidden style={inline ? styles.beside : styles.above}>
+        <Text variant="small" tone="muted" style={{ flexShrink: 1 }}>
           {label}
         </Text>
-        <Text variant="small">{shown ?? value}</Text>
+        {!inline && <Text variant="small">{shown ?? value}</Text>}
       </Row>
       <NativeSlider
         key={ignored}
@@ -69,6 +74,7 @@ export function Slider({
         minimumValue={min + shift}
         maximumValue={max + shift}
         step={1}
+        disabled={disabled}
         value={value + shift}
         onValueChange={(next) => guard.ignoresTap() || onChange(next - shift)}
         onSlidingComplete={(next) =>
@@ -77,8 +83,14 @@ export function Slider({
         minimumTrackTintColor={colours.accent}
         maximumTrackTintColor={colours.outline}
         thumbTintColor={colours.text}
-        style={{ height: target.plain, outlineColor: colours.text }}
+        style={[{ height: target.plain, outlineColor: colours.text }, inline && { flex: 1 }]}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  above: { justifyContent: 'space-between' },
+  inline: { flexDirection: 'row', gap: space.md },
+  beside: { maxWidth: '45%' },
+});
