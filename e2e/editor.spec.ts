@@ -74,6 +74,23 @@ test('the crop is dragged by its outline and corners, and a free one reopens fre
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true, viewport: SMALL_PHONE });
 
+  test('a finger drags a corner', async ({ app, page }) => {
+    await edit(app);
+    const { x, y } = (await app.get('editor-crop-corner').first().boundingBox())!;
+    const finger = await page.context().newCDPSession(page);
+    for (const by of [24, 40, 60, 84]) {
+      const type = by === 24 ? 'touchStart' : 'touchMove';
+      await finger.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: [{ x: x + by, y: y + by }],
+      });
+    }
+    await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect(app.button('Undo')).toBeEnabled();
+    expect((await outline(app)).w).toBeLessThan(0.65);
+    await expect(app.get('editor-base')).toHaveText('Film base: automatic');
+  });
+
   test('only a tap on film base is taken, and a refusal shows until the next edit', async ({
     app,
   }) => {
@@ -138,6 +155,21 @@ test('Back during a save stops it, so Discard leaves the photo as it was', async
   await app.open();
   await app.tap('tab-photos', 'photo');
   await expect(app.text('3400 × 2267')).toBeVisible();
+});
+
+test('an edit survives the timer coming in front of it', async ({ app, page }) => {
+  await page.clock.install();
+  await app.open();
+  await app.startRun();
+  await app.tap('nav-back');
+  await app.openPicture(await negative().png().toBuffer());
+  await drag(app, await outline(app), { x: 0.4, y: 0.45 });
+  const [crop, shown] = [await outline(app), (await preview(app)).at(0.7, 0.7)];
+  await page.clock.fastForward('09:00');
+  await expect(app.get('timer-notice')).toBeVisible();
+  await app.tap('nav-back');
+  await expect.poll(async () => (await preview(app)).at(0.7, 0.7)).toEqual(shown);
+  expect(await outline(app)).toEqual(crop);
 });
 
 test('clipped blue is named, and a black-and-white histogram has no colour', async ({ app }) => {

@@ -55,7 +55,11 @@ export function createScanSlice(context: SliceContext, photoFiles: PhotoFiles): 
       if (incoming.size > max * 1e6) throw new Refusal('scan.errors.fileTooLarge', { max });
       return await readAll(incoming);
     } finally {
-      incoming.release();
+      try {
+        incoming.release();
+      } catch (error) {
+        log.failure('removing a picture’s copy')(error);
+      }
     }
   }
 

@@ -48,6 +48,13 @@ test('Open a picture goes to the photo library, and Files is in the settings', a
   expect([library.mock.calls.length, files.mock.calls.length]).toEqual([1, 1]);
 });
 
+test('a screen reader’s change of the guide, which comes with no slide, is remembered', async () => {
+  const app = await openScan(true);
+  fireEvent(screen.getByLabelText('Guide size'), 'valueChange', 26);
+  await act(settled);
+  expect(app.state().settings.guidePercent).toBe(50);
+});
+
 test('the camera is off while the timer is open', async () => {
   const app = await openScan(true);
   const cameras = () => screen.UNSAFE_queryAllByType('CameraView' as never).length;

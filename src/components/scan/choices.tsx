@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   filmFormatNames,
-  filmFormatSchema,
+  filmFormats,
   filmTypeSchema,
   type FilmFormat,
   type FilmType,
@@ -24,7 +24,7 @@ export function FormatChoice(props: Props<FilmFormat>): ReactElement {
     <Choice
       {...props}
       label={t('scan.format')}
-      values={filmFormatSchema.options}
+      values={filmFormats}
       nameOf={(value) => filmFormatNames[value]}
     />
   );

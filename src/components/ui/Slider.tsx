@@ -1,5 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
-import { useState, type KeyboardEvent, type ReactElement } from 'react';
+import { useRef, useState, type KeyboardEvent, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import type { Range } from '../../lib/limits';
@@ -45,6 +45,8 @@ export function Slider({
   const guard = useTouchGuard();
   // The thumb follows even a tap that is ignored, and only a new slider puts it back.
   const [ignored, setIgnored] = useState(0);
+  // A screen reader changes the value with no slide around it, so each change is a whole gesture.
+  const sliding = useRef(false);
   // The library takes a value of 0 for no value, so its range is moved to start at 1.
   const shift = 1 - min;
   // The library's browser version takes no keys and names no range.
@@ -76,10 +78,15 @@ export function Slider({
         step={1}
         disabled={disabled}
         value={value + shift}
-        onValueChange={(next) => guard.ignoresTap() || onChange(next - shift)}
-        onSlidingComplete={(next) =>
-          guard.ignoresTap() ? setIgnored(ignored + 1) : onDone(next - shift)
-        }
+        onSlidingStart={() => (sliding.current = true)}
+        onValueChange={(next) => {
+          if (!guard.ignoresTap()) (sliding.current ? onChange : onDone)(next - shift);
+        }}
+        onSlidingComplete={(next) => {
+          sliding.current = false;
+          if (guard.ignoresTap()) setIgnored(ignored + 1);
+          else onDone(next - shift);
+        }}
         minimumTrackTintColor={colours.accent}
         maximumTrackTintColor={colours.outline}
         thumbTintColor={colours.text}

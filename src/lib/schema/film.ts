@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const filmFormatSchema = z.enum([
+/** In the order in which they are offered, which a schema's `options` would not keep. */
+export const filmFormats = [
   '135',
   '6x4.5',
   '6x6',
@@ -12,7 +13,8 @@ export const filmFormatSchema = z.enum([
   '4x5',
   '5x7',
   '8x10',
-]);
+] as const;
+export const filmFormatSchema = z.enum(filmFormats);
 export type FilmFormat = z.infer<typeof filmFormatSchema>;
 
 export const filmFormatNames: Readonly<Record<FilmFormat, string>> = {
