@@ -158,8 +158,14 @@ export function createBackupSlice(
         ]);
         if (!source) return false;
         set({ backupPercent: 0 });
-        const backup = await (await loadArchive()).readBackup(source);
-        return restore(backup, agree);
+        try {
+          return await restore(await (await loadArchive()).readBackup(source), agree);
+        } finally {
+          // The restore's outcome stands whether or not its copy can be removed.
+          await Promise.resolve()
+            .then(source.release)
+            .catch(log.failure('removing a backup’s copy'));
+        }
       })) ?? false,
   };
 }

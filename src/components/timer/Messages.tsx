@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AlertsBanner } from '../alerts/AlertsBanner';
 import { ErrorMessage } from '../app/ErrorMessage';
+import { showsOn } from '../app/problemHomes';
 import { useApp } from '../app/storeHooks';
 import { space } from '../theme/metrics';
 import { Scroll } from '../ui/Scroll';
@@ -39,10 +40,13 @@ function DeviceStatus({ active }: { readonly active: boolean }): ReactElement {
   );
 }
 
+const useHasError = (): boolean =>
+  useApp(({ problem }) => problem !== null && showsOn(problem.topic, 'Timer'));
+
 /** Whether a notice or an error has taken all the room that a small phone can spare. */
 export function useCrowded(): boolean {
-  const urgent = useApp(({ run, problem }) => problem !== null || !!run?.missed);
-  return useWindowDimensions().height < SHORT_SCREEN && urgent;
+  const [hasError, hasNotice] = [useHasError(), useApp(({ run }) => !!run?.missed)];
+  return useWindowDimensions().height < SHORT_SCREEN && (hasError || hasNotice);
 }
 
 function Missed(): ReactElement | null {
@@ -56,10 +60,10 @@ export const Messages = memo(function Messages({
 }: {
   readonly active: boolean;
 }): ReactElement {
-  const crowded = useCrowded();
+  const [crowded, hasError] = [useCrowded(), useHasError()];
   return (
     <Scroll style={styles.messages} contentContainerStyle={styles.list}>
-      <ErrorMessage />
+      {hasError && <ErrorMessage />}
       <Missed />
       {!crowded && <DeviceStatus active={active} />}
     </Scroll>
