@@ -12,6 +12,7 @@ export const limits = {
   dilutionWater: { min: 0, max: 10_000 },
   agitationSec: { min: 0, max: 99 * 60 + 59 },
   exposureIndex: { min: 1, max: 1_000_000 },
+  reusePercent: { min: 0, max: 100 },
   batchMl: { min: 10, max: 100_000 },
   batchCapacity: { min: 1, max: 9999 },
   batchRolls: { min: 0, max: 9999 },

@@ -10,11 +10,20 @@ export function searchKey(text: string): string {
     .replace(/[\u0300-\u036f\s\p{P}+=|~^`<>´]/gu, '');
 }
 
+/** One key for several texts, such that no word matches across two of them. */
+export function keyOf(...texts: readonly (string | 0 | null | undefined)[]): string {
+  return texts.map((text) => searchKey(text || '')).join(' ');
+}
+
+export function wordsOf(query: string): string[] {
+  return query.split(/\s+/).map(searchKey);
+}
+
 /** Keeps the items whose `key` holds every word of the query, in any order. */
 export function search<Item extends { readonly key: string }>(
   items: readonly Item[],
   query: string,
 ): readonly Item[] {
-  const words = query.split(/\s+/).map(searchKey);
+  const words = wordsOf(query);
   return items.filter(({ key }) => words.every((word) => key.includes(word)));
 }

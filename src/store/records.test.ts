@@ -1,4 +1,5 @@
 import { builtIn, launchApp, plan, settled } from '../../test/fixtures';
+import { namedBatches } from '../lib/chemistry/batch';
 import { blankBatch, blankChemical } from '../lib/forms/chemicalForms';
 
 type App = Awaited<ReturnType<typeof launchApp>>;
@@ -108,5 +109,48 @@ test.each([0, 1, 2, 3, 4, 5, 'a full disk'])(
     expect(recipes).toMatchObject([
       { developerName: 'Ilford ID-11', chemicalId: kept ? 'chemical' : null },
     ]);
+  },
+);
+
+test('renaming a chemical reaches the recipes linked to it, which keep the maker’s figures', async () => {
+  const { state } = await launchApp();
+  const recipe = builtIn('hp5-ddx');
+  await state().saveRecipe({ ...recipe, chemicalId: 'chemical' });
+  await state().saveRecipe(recipe);
+  await state().saveChemical({ ...blankChemical('chemical'), name: 'Blue bottle' });
+  expect(state().library.recipes).toMatchObject([
+    { developerName: 'Blue bottle', table: recipe.table, speeds: recipe.speeds },
+    { developerName: recipe.developerName },
+  ]);
+});
+
+test('batches of one chemical and one day are numbered in the order of mixing', () => {
+  const at = (id: string, day: number, hour: number, chemicalId = 'a') =>
+    blankBatch(id, chemicalId, new Date(2027, 0, day, hour).toISOString());
+  const named = namedBatches({
+    chemicals: ['a', 'b'].map((id) => ({ ...blankChemical(id), name: id })),
+    batches: [at('late', 1, 23), at('early', 1, 1), at('other', 1, 5, 'b'), at('next', 2, 1)],
+  });
+  expect(named.map(({ id, number }) => [id, number])).toEqual([
+    ['next', undefined],
+    ['late', 2],
+    ['other', undefined],
+    ['early', 1],
+  ]);
+});
+
+test.each([0, 1, 2, 3, 4])(
+  'killed after %d writes of “Add to journal”, the run or its entry is there, and never two entries',
+  async (writes) => {
+    const app = await withBatch();
+    app.clock.run(750_000);
+    await settled();
+    app.device.storage.writesLeft = writes;
+    if (await app.state().addToJournal(app.state().run!)) await app.state().closeRun();
+    const { state } = await app.relaunch();
+    await state().loadLibrary();
+    const { run } = state();
+    if (run) await state().addToJournal(run);
+    expect(state().library.journal).toMatchObject([{ development: { rolls: 2 } }]);
   },
 );

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
+import { space } from '../theme/metrics';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { Column } from '../ui/layout';
 import { useScrollProps } from '../ui/Scroll';
 import { Page } from './Page';
 
@@ -12,6 +14,8 @@ interface Props<Item> {
   readonly row: (item: Item) => ReactElement;
   readonly empty: string;
   readonly add: { readonly label: string; readonly onPress: () => void };
+  /** Stays in view above the list. */
+  readonly search?: ReactElement | false;
   readonly header?: ReactElement;
   readonly action?: ReactElement;
 }
@@ -24,6 +28,11 @@ export function ListPage<Item extends { id: string }>(props: Props<Item>): React
       action={props.action}
       footer={<Button kind="primary" {...props.add} testID="list-add" />}
     >
+      {props.search && (
+        <Column style={{ paddingHorizontal: space.lg, paddingBottom: space.xs }}>
+          {props.search}
+        </Column>
+      )}
       <FlatList
         {...useScrollProps()}
         data={props.items}

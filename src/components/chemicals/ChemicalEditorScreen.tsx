@@ -14,9 +14,10 @@ export function ChemicalEditorScreen({
   route,
 }: StaticScreenProps<{ chemicalId?: string }>): ReactElement {
   const { t } = useTranslation();
-  const { save, deleteChemical } = useAppStore().getState();
+  const { saveChemical, deleteChemical } = useAppStore().getState();
   const { record, stored } = useEditedRecord('chemicals', route.params.chemicalId, blankChemical);
   const form = useRecordForm((context) => chemicalForm(context, record));
+  const { control } = form;
   const count = useApp(
     ({ library }) => library.batches.filter(({ chemicalId }) => chemicalId === record.id).length,
   );
@@ -25,7 +26,7 @@ export function ChemicalEditorScreen({
     <FormPage
       title={t(stored ? 'chemicals.edit' : 'chemicals.add')}
       form={form}
-      save={(chemical) => save('chemicals', chemical)}
+      save={saveChemical}
       deletion={
         stored && {
           name: record.name,
@@ -35,15 +36,20 @@ export function ChemicalEditorScreen({
         }
       }
     >
-      <FormText name="name" label={t('form.name')} />
+      <FormText control={control} name="name" label={t('form.name')} />
       <FormChoice
+        control={control}
         name="type"
         label={t('chemicals.type')}
         values={chemicalSchema.shape.type.options}
         nameOf={(type) => t(`chemicals.types.${type}`)}
       />
-      <FormDilution name="defaultDilution" label={t('chemicals.defaultDilution')} />
-      <FormText name="notes" label={t('form.notes')} multiline />
+      <FormDilution
+        control={control}
+        name="defaultDilution"
+        label={t('chemicals.defaultDilution')}
+      />
+      <FormText control={control} name="notes" label={t('form.notes')} multiline />
     </FormPage>
   );
 }

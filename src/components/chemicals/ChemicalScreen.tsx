@@ -2,7 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sortedBy } from '../../lib/sortedBy';
+import { namedBatches } from '../../lib/chemistry/batch';
 import { ListPage } from '../app/ListPage';
 import { useApp, useFormat } from '../app/storeHooks';
 import { space } from '../theme/metrics';
@@ -10,7 +10,7 @@ import { Button } from '../ui/Button';
 import { Card, Column, Fact, SectionTitle } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
-import { batchState } from './batchWording';
+import { batchDay, batchStates } from './batchWording';
 
 export function ChemicalScreen({
   route,
@@ -23,6 +23,7 @@ export function ChemicalScreen({
   const chemical = chemicals.find(({ id }) => id === chemicalId);
   if (!chemical) return null;
   const own = batches.filter((batch) => batch.chemicalId === chemicalId);
+  const states = batchStates(own, t, format);
 
   return (
     <ListPage
@@ -46,11 +47,11 @@ export function ChemicalScreen({
           <SectionTitle>{t('batches.title')}</SectionTitle>
         </Column>
       }
-      items={sortedBy(own, ({ mixedAt }) => mixedAt).reverse()}
+      items={namedBatches({ chemicals, batches: own })}
       row={(batch) => (
         <ListRow
-          title={format.date(Date.parse(batch.mixedAt))}
-          detail={batchState(batch, t, format)}
+          title={batchDay(batch, format)}
+          detail={states.get(batch.id)}
           onPress={() => navigation.navigate('BatchEditor', { chemicalId, batchId: batch.id })}
           testID="batch"
         />

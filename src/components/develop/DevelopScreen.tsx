@@ -4,12 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { limits } from '../../lib/limits';
 import { Page } from '../app/Page';
 import { space } from '../theme/metrics';
 import { Button } from '../ui/Button';
-import { Input } from '../ui/Input';
 import { Column } from '../ui/layout';
+import { SearchInput } from '../ui/SearchInput';
 import { LanguageOffer } from './LanguageOffer';
 import { RecipeList } from './RecipeList';
 import { RunBanner } from './RunBanner';
@@ -36,13 +35,8 @@ export function DevelopScreen(): ReactElement {
       <Column style={{ paddingHorizontal: space.lg, paddingBottom: space.xs }}>
         <RunBanner />
         <LanguageOffer />
-        <Input
+        <SearchInput
           label={t('develop.search')}
-          placeholder={t('develop.search')}
-          inputMode="search"
-          autoCorrect={false}
-          autoCapitalize="none"
-          maxLength={limits.nameLength}
           value={query}
           onChangeText={setQuery}
           testID="recipe-search"

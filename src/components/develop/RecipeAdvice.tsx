@@ -8,10 +8,15 @@ import { Column } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
-export function RecipeAdvice({ recipe }: { readonly recipe: Recipe }): ReactElement | null {
+interface Props {
+  readonly recipe: Recipe;
+  readonly reuseAdded?: boolean;
+}
+
+export function RecipeAdvice({ recipe, reuseAdded }: Props): ReactElement | null {
   const { t } = useTranslation();
   const scale = useApp((state) => state.settings.tempScale);
-  const lines = adviceLines(recipe, t, useFormat(), scale);
+  const lines = adviceLines(recipe, t, useFormat(), scale, reuseAdded);
   return lines.length === 0 ? null : (
     <Notice>
       <Column gap="xs">

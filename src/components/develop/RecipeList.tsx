@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { isCompensated } from '../../lib/chemistry/compensation';
-import { formatDuration, type Format } from '../../lib/format';
+import { formatDuration, plainSpaces, type Format } from '../../lib/format';
+import { findable, findRecipes } from '../../lib/recipes/find';
 import { developerLine } from '../../lib/recipes/wording';
 import type { Recipe } from '../../lib/schema/recipe';
-import { search, searchKey } from '../../lib/search';
 import { sortedBy } from '../../lib/sortedBy';
 import { totalSec } from '../../lib/timer/describe';
 import { useApp, useFormat } from '../app/storeHooks';
@@ -18,25 +18,17 @@ import { ListRow } from '../ui/ListRow';
 import { useScrollProps } from '../ui/Scroll';
 import { useBuiltInRecipes } from './recipeHooks';
 
-interface Item {
-  readonly key: string;
-  readonly recipe: Recipe;
-}
-
-function searchable(recipe: Recipe): Item {
-  return { recipe, key: `${searchKey(recipe.film)} ${searchKey(recipe.developerName)}` };
-}
-
 const RecipeRow = memo(function RecipeRow(props: { recipe: Recipe; format: Format }): ReactElement {
   const { recipe, format } = props;
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const developerSec = totalSec(recipe.steps.filter(isCompensated));
   return (
     <ListRow
       title={recipe.film}
-      detail={developerLine(recipe, format)}
+      detail={developerLine(recipe, t, format)}
       figure={formatDuration(developerSec || totalSec(recipe.steps))}
-      figureDetail={format.temperature(recipe.stdTempC)}
+      figureDetail={plainSpaces(format.temperature(recipe.stdTempC))}
       onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
       testID={recipe.builtIn ? 'recipe-builtin' : 'recipe-mine'}
     />
@@ -48,18 +40,25 @@ export function RecipeList({ query }: { readonly query: string }): ReactElement 
   const format = useFormat();
   const builtInRecipes = useBuiltInRecipes();
   const ownRecipes = useApp((state) => state.library.recipes);
-  const builtInItems = useMemo(() => builtInRecipes.map(searchable), [builtInRecipes]);
+  const builtInItems = useMemo(
+    () => builtInRecipes.map((recipe) => findable(recipe, format)),
+    [builtInRecipes, format],
+  );
   const ownItems = useMemo(
-    () => sortedBy(ownRecipes.map(searchable), ({ key, recipe }) => key + recipe.createdAt),
-    [ownRecipes],
+    () =>
+      sortedBy(
+        ownRecipes.map((recipe) => findable(recipe, format)),
+        ({ key, recipe }) => key + recipe.createdAt,
+      ),
+    [ownRecipes, format],
   );
 
   const builtIn = {
     key: 'builtIn',
     title: t('develop.builtIn'),
-    data: search(builtInItems, query),
+    data: findRecipes(builtInItems, query),
   };
-  const mine = { key: 'mine', title: t('develop.mine'), data: search(ownItems, query) };
+  const mine = { key: 'mine', title: t('develop.mine'), data: findRecipes(ownItems, query) };
   // Someone who has recipes of their own came for those.
   const ordered = ownItems.length > 0 ? [mine, builtIn] : [builtIn, mine];
   const searching = query.trim() !== '';
@@ -68,10 +67,10 @@ export function RecipeList({ query }: { readonly query: string }): ReactElement 
     <SectionList
       {...useScrollProps()}
       sections={searching ? ordered.filter(({ data }) => data.length > 0) : ordered}
-      keyExtractor={({ recipe }) => recipe.id}
+      keyExtractor={({ id }) => id}
       initialNumToRender={24}
       stickySectionHeadersEnabled={false}
-      renderItem={({ item }) => <RecipeRow recipe={item.recipe} format={format} />}
+      renderItem={({ item }) => <RecipeRow recipe={item} format={format} />}
       renderSectionHeader={({ section }) => (
         <View style={styles.heading}>
           <SectionTitle>{section.title}</SectionTitle>

@@ -2,7 +2,8 @@ import { StackActions, useNavigation, type StaticScreenProps } from '@react-navi
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDuration } from '../../lib/format';
+import { isUndiluted } from '../../lib/chemistry/dilution';
+import { formatDuration, plainSpaces } from '../../lib/format';
 import { agitationLine } from '../../lib/recipes/wording';
 import type { Recipe } from '../../lib/schema/recipe';
 import { totalSec } from '../../lib/timer/describe';
@@ -21,8 +22,8 @@ import { useRecipe } from './recipeHooks';
 function Figures({ recipe }: { readonly recipe: Recipe }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { exposureIndex, dilution, compFactor } = recipe;
-  const strength = dilution.b === 0 ? `, ${t('recipe.undiluted')}` : '';
+  const { exposureIndex, dilution, compFactor, table, reusePercent } = recipe;
+  const strength = isUndiluted(dilution) ? `, ${t('recipe.undiluted')}` : '';
   return (
     <Card>
       {(exposureIndex !== null || recipe.builtIn) && (
@@ -32,14 +33,42 @@ function Figures({ recipe }: { readonly recipe: Recipe }): ReactElement {
         />
       )}
       <Fact name={t('recipe.dilution')} value={format.dilution(dilution) + strength} />
-      <Fact name={t('recipe.standardTemperature')} value={format.temperature(recipe.stdTempC)} />
+      <Fact
+        name={t('recipe.standardTemperature')}
+        value={plainSpaces(format.temperature(recipe.stdTempC))}
+      />
       <Fact
         name={t('recipe.factor')}
         value={t(compFactor === 1 ? 'recipe.factorNone' : 'recipe.factorValue', {
           factor: format.factor(compFactor),
         })}
       />
+      {!!reusePercent && (
+        <Fact
+          name={t('recipe.causes.reuse')}
+          value={t('recipe.reuseValue', { percent: format.percent(reusePercent) })}
+        />
+      )}
+      {table && (
+        <Text variant="small" tone="muted">
+          {t(table.agitation ? 'recipe.tableWithAgitation' : 'recipe.table', {
+            maker: table.maker,
+          })}
+        </Text>
+      )}
     </Card>
+  );
+}
+
+function OtherSpeeds({ recipe }: { readonly recipe: Recipe }): ReactElement | null {
+  const { t } = useTranslation();
+  const others = recipe.speeds.filter(([speed]) => speed !== recipe.exposureIndex);
+  return others.length === 0 ? null : (
+    <Section title={t('recipe.otherSpeeds')} gap="xs">
+      {others.map(([speed, sec]) => (
+        <Fact key={speed} name={t('recipe.ei', { speed })} value={formatDuration(sec)} />
+      ))}
+    </Section>
   );
 }
 
@@ -52,7 +81,7 @@ function Steps({ recipe }: { readonly recipe: Recipe }): ReactElement {
           <Column grow style={{ gap: 0 }}>
             <Text variant="strong">{step.name}</Text>
             <Text variant="small" tone="muted">
-              {agitationLine(step, t)}
+              {(step.staysInBath ? `${t('recipe.staysInBath')}\n` : '') + agitationLine(step, t)}
             </Text>
           </Column>
           <Text variant="figure" testID="recipe-step-time">
@@ -113,6 +142,12 @@ export function RecipeScreen({ route: { params } }: Props): ReactElement {
           <RecipeAdvice recipe={recipe} />
         </Column>
         <Steps recipe={recipe} />
+        <OtherSpeeds recipe={recipe} />
+        {recipe.notes !== '' && (
+          <Section title={t('form.notes')} gap="xs">
+            <Text>{recipe.notes}</Text>
+          </Section>
+        )}
         {recipe.sources.length > 0 && (
           <Section title={t(recipe.builtIn ? 'recipe.sources' : 'recipe.basedOn')} gap="xs">
             <Text variant="small" tone="muted">

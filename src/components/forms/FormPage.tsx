@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import {
   FormProvider,
   useFormState,
@@ -8,6 +8,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Page } from '../app/Page';
 import { useLeaveGuard } from '../app/useLeaveGuard';
@@ -15,6 +16,7 @@ import { space } from '../theme/metrics';
 import { Button } from '../ui/Button';
 import { useConfirm } from '../ui/DialogHost';
 import { Scroll } from '../ui/Scroll';
+import type { Scroller } from '../ui/scroller';
 import { FieldError } from '../ui/TextField';
 import { useBusy } from '../ui/useBusy';
 
@@ -36,26 +38,34 @@ interface Props<Text extends FieldValues, Value> {
   readonly onInvalid?: (errors: FieldErrors<Text>) => void;
   /** False for a record that is not stored yet. */
   readonly deletion: Deletion | false;
+  /** A way on to another screen, in the header. It saves any changes first. */
+  readonly onward?: { readonly label: string; readonly go: () => void; readonly testID: string };
+  /** Stays in view above Save. */
+  readonly note?: ReactNode;
   readonly children: ReactNode;
 }
 
 /** A screen that edits one record, with Save kept in view. */
 export function FormPage<Text extends FieldValues, Value>(props: Props<Text, Value>): ReactElement {
-  const { form, deletion } = props;
+  const { form, deletion, onward } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { isDirty, errors, submitCount } = useFormState({ control: form.control });
   const allowLeaving = useLeaveGuard(isDirty);
+  const scroller = useRef<Scroller>(null);
+  useEffect(() => scroller.current?.revealFirst(), [submitCount]);
 
-  const save = useBusy(
-    form.handleSubmit(async (value) => {
+  function saveThen(leave: () => void): Promise<void> {
+    Keyboard.dismiss();
+    return form.handleSubmit(async (value) => {
       if (!(await props.save(value))) return;
       allowLeaving();
-      if (props.onSaved) props.onSaved();
-      else navigation.goBack();
-    }, props.onInvalid),
-  );
+      leave();
+    }, props.onInvalid)();
+  }
+  const save = useBusy(() => saveThen(props.onSaved ?? navigation.goBack));
+  const goOn = useBusy(async () => onward && (isDirty ? saveThen(onward.go) : onward.go()));
   const remove = useBusy(async () => {
     if (!deletion) return;
     const confirmed = await confirm({
@@ -72,14 +82,16 @@ export function FormPage<Text extends FieldValues, Value>(props: Props<Text, Val
   return (
     <Page
       title={props.title}
+      action={onward && <Button label={onward.label} onPress={goOn} testID={onward.testID} />}
       footer={
         <>
+          {props.note}
           <FieldError>{Object.keys(errors).length > 0 ? t('form.invalid') : undefined}</FieldError>
           <Button kind="primary" label={t('common.save')} onPress={save} testID="form-save" />
         </>
       }
     >
-      <Scroll padded contentContainerStyle={{ gap: space.lg }}>
+      <Scroll padded scroller={scroller} contentContainerStyle={{ gap: space.lg }}>
         <FormProvider {...form}>{props.children}</FormProvider>
         {deletion && (
           <Button kind="danger" label={t('common.delete')} onPress={remove} testID="form-delete" />

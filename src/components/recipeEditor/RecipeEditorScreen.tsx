@@ -1,5 +1,5 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { dilutionText } from '../../lib/forms/fields';
@@ -9,9 +9,10 @@ import { useApp, useAppStore } from '../app/storeHooks';
 import { FormDilution, FormTemperature, FormText } from '../forms/fields';
 import { FormPage } from '../forms/FormPage';
 import { useEditedRecord } from '../forms/useEditedRecord';
-import { useRecordForm, useWording } from '../forms/useRecordForm';
+import { AS_TYPED, useRecordForm, useWording } from '../forms/useRecordForm';
 import { Picker } from '../ui/Picker';
 import { Text } from '../ui/Text';
+import { LossNote } from './LossNote';
 import { StepList } from './StepList';
 
 export function RecipeEditorScreen({
@@ -29,16 +30,16 @@ export function RecipeEditorScreen({
   const developers = useApp((state) =>
     state.library.chemicals.filter(({ type }) => type === 'developer'),
   );
-  const chemicalId = useWatch({ control: form.control, name: 'chemicalId' });
+  const { control } = form;
+  const chemicalId = useWatch({ control, name: 'chemicalId' });
+  const dilutionKnown = useRef(stored);
 
   function pick(chemical: Chemical | null): void {
-    const changed = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
-    form.setValue('chemicalId', chemical?.id ?? null, changed);
+    form.setValue('chemicalId', chemical?.id ?? null, AS_TYPED);
     if (!chemical) return;
-    const { a, b } = dilutionText(wording, chemical.defaultDilution);
-    form.setValue('developerName', chemical.name, changed);
-    form.setValue('dilution.a', a, changed);
-    form.setValue('dilution.b', b, changed);
+    form.setValue('developerName', chemical.name, AS_TYPED);
+    if (dilutionKnown.current) return;
+    form.setValue('dilution', dilutionText(wording, chemical.defaultDilution), AS_TYPED);
   }
 
   return (
@@ -52,12 +53,18 @@ export function RecipeEditorScreen({
           : () => navigation.dispatch(StackActions.replace('Recipe', { recipeId: record.id }))
       }
       onInvalid={({ steps }) => Array.isArray(steps) && setOpenStep(steps.findIndex(Boolean))}
+      note={<LossNote recipe={record} control={control} />}
       deletion={
         stored && { name: record.film, back: 2, remove: () => remove('recipes', record.id) }
       }
     >
-      <FormText name="film" label={t('recipeEditor.film')} />
-      <FormText name="exposureIndex" label={t('recipe.exposureIndex')} inputMode="numeric" />
+      <FormText control={control} name="film" label={t('recipeEditor.film')} />
+      <FormText
+        control={control}
+        name="exposureIndex"
+        label={t('recipe.exposureIndex')}
+        inputMode="numeric"
+      />
       {developers.length > 0 && (
         <Picker
           label={t('recipeEditor.fromChemicals')}
@@ -71,17 +78,39 @@ export function RecipeEditorScreen({
         />
       )}
       <FormText
+        control={control}
         name="developerName"
         label={t('recipeEditor.developer')}
         onChangeText={() => pick(null)}
       />
-      <FormDilution name="dilution" label={t('recipe.dilution')} />
-      <FormTemperature name="stdTempC" label={t('recipe.standardTemperature')} />
-      <FormText name="compFactor" label={t('recipe.factor')} inputMode="decimal" />
+      <FormDilution
+        control={control}
+        name="dilution"
+        label={t('recipe.dilution')}
+        onChange={() => (dilutionKnown.current = true)}
+      />
+      <FormTemperature control={control} name="stdTempC" label={t('recipe.standardTemperature')} />
+      <FormText
+        control={control}
+        name="compFactor"
+        label={t('recipe.factor')}
+        inputMode="decimal"
+      />
       <Text variant="small" tone="muted">
         {t('recipeEditor.factorHint')}
       </Text>
       <StepList open={openStep} setOpen={setOpenStep} />
+      <FormText
+        control={control}
+        name="reusePercent"
+        label={t('recipeEditor.reuse')}
+        unit="%"
+        inputMode="decimal"
+      />
+      <Text variant="small" tone="muted">
+        {t('recipeEditor.reuseHint')}
+      </Text>
+      <FormText control={control} name="notes" label={t('form.notes')} multiline />
     </FormPage>
   );
 }

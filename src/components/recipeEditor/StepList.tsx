@@ -10,10 +10,13 @@ import { formatDuration } from '../../lib/format';
 import { blankStep, stepText, type RecipeText } from '../../lib/forms/recipeForm';
 import { readDuration } from '../../lib/input/duration';
 import { limits } from '../../lib/limits';
+import { partedFromBath } from '../../lib/recipes/revise';
 import { useApp } from '../app/storeHooks';
+import { AS_TYPED } from '../forms/useRecordForm';
 import { Button } from '../ui/Button';
 import { Card, Column, Row, Section } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
+import { useStaysPut } from '../ui/scroller';
 import { Text } from '../ui/Text';
 import { StepFields } from './StepFields';
 
@@ -24,10 +27,15 @@ interface Props {
 }
 
 const ClosedStep = memo(function ClosedStep(
-  props: Pick<Props, 'setOpen'> & { index: number; title: string; detail: string },
+  props: Pick<Props, 'setOpen'> & { index: number; title: string; detail: string; note?: string },
 ): ReactElement {
   return (
-    <ListRow title={props.title} detail={props.detail} onPress={() => props.setOpen(props.index)} />
+    <ListRow
+      title={props.title}
+      detail={props.detail}
+      note={props.note}
+      onPress={() => props.setOpen(props.index)}
+    />
   );
 });
 
@@ -43,10 +51,11 @@ const NEXT_KIND = {
 export function StepList({ open, setOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const stamp = useApp((state) => state.stamp);
-  const { getValues } = useFormContext<RecipeText>();
+  const { getValues, setValue } = useFormContext<RecipeText>();
   const { errors } = useFormState<RecipeText>({ name: 'steps' });
   const { fields, append, move, remove } = useFieldArray<RecipeText, 'steps'>({ name: 'steps' });
   const steps = getValues('steps');
+  const [buttons, holdButtons] = useStaysPut();
 
   function add(): void {
     const kind = NEXT_KIND[getValues('steps').at(-1)?.kind ?? 'other'];
@@ -54,11 +63,24 @@ export function StepList({ open, setOpen }: Props): ReactElement {
     append(stepText(blankStep(stamp().id, kind, name)), { shouldFocus: false });
     setOpen(fields.length);
   }
+  /** Call before the open step moves to `index`, or goes. */
+  function clearMarks(index?: number): void {
+    const before = getValues('steps');
+    const after = [...before];
+    const taken = after.splice(open, 1);
+    if (index !== undefined) after.splice(index, 0, ...taken);
+    for (const parted of partedFromBath(before, after)) {
+      setValue(`steps.${parted}.staysInBath`, false, AS_TYPED);
+    }
+  }
   function moveTo(index: number): void {
+    holdButtons();
+    clearMarks(index);
     move(open, index);
     setOpen(index);
   }
   function drop(): void {
+    clearMarks();
     remove(open);
     setOpen(-1);
   }
@@ -68,7 +90,7 @@ export function StepList({ open, setOpen }: Props): ReactElement {
       <Column style={{ gap: 0 }}>
         {fields.map((field, index) => {
           if (index !== open) {
-            const { name, durationSec } = steps[index] ?? field;
+            const { name, durationSec, staysInBath } = steps[index] ?? field;
             const sec = errors.steps?.[index] ? undefined : readDuration(durationSec).value;
             return (
               <ClosedStep
@@ -76,18 +98,20 @@ export function StepList({ open, setOpen }: Props): ReactElement {
                 index={index}
                 title={t('recipeEditor.stepTitle', { number: index + 1, name })}
                 detail={sec === undefined ? t('recipeEditor.stepInvalid') : formatDuration(sec)}
+                note={staysInBath ? t('recipe.staysInBath') : undefined}
                 setOpen={setOpen}
               />
             );
           }
           return (
             <Card key={field.id} gap="md">
-              <Row gap="xs">
+              <Row gap="xs" ref={buttons}>
                 <Text variant="strong" style={{ flex: 1 }}>
                   {t('timer.stepOf', { number: index + 1, total: fields.length })}
                 </Text>
                 <Button
                   layout="icon"
+                  repeats
                   icon={ArrowUp}
                   label={t('recipeEditor.up')}
                   disabled={index === 0}
@@ -95,6 +119,7 @@ export function StepList({ open, setOpen }: Props): ReactElement {
                 />
                 <Button
                   layout="icon"
+                  repeats
                   icon={ArrowDown}
                   label={t('recipeEditor.down')}
                   disabled={index === fields.length - 1}

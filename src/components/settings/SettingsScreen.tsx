@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { languageNames } from '../../lib/locales/names';
-import { settingsSchema, unitPresets } from '../../lib/schema/settings';
+import { settingsSchema, unitPresets, type Settings } from '../../lib/schema/settings';
+import { unitSystemOf } from '../../lib/units';
 import { Page } from '../app/Page';
 import { useApp } from '../app/storeHooks';
 import { BackupSection } from '../backup/BackupSection';
@@ -17,6 +18,12 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const settings = useApp((state) => state.settings);
   const change = useApp((state) => state.changeSettings);
+
+  function changeUnits(units: Partial<Settings>): void {
+    const unitSystem = unitSystemOf({ ...settings, ...units }) ?? settings.unitSystem;
+    void change({ ...units, unitSystem });
+  }
+
   return (
     <Page title={t('settings.title')}>
       <Scroll padded>
@@ -24,8 +31,8 @@ export function SettingsScreen(): ReactElement {
           label={t('settings.units')}
           values={shape.unitSystem.options}
           nameOf={(value) => t(`settings.unitSystems.${value}`)}
-          value={settings.unitSystem}
-          onChange={(unitSystem) => void change({ unitSystem, ...unitPresets[unitSystem] })}
+          value={unitSystemOf(settings)}
+          onChange={(unitSystem) => changeUnits(unitPresets[unitSystem])}
           testID="settings-units"
         />
         <Choice
@@ -33,7 +40,7 @@ export function SettingsScreen(): ReactElement {
           values={shape.tempScale.options}
           nameOf={(value) => `°${value}`}
           value={settings.tempScale}
-          onChange={(tempScale) => void change({ tempScale })}
+          onChange={(tempScale) => changeUnits({ tempScale })}
           testID="settings-temp"
         />
         <Choice
@@ -41,7 +48,7 @@ export function SettingsScreen(): ReactElement {
           values={shape.volumeUnit.options}
           nameOf={String}
           value={settings.volumeUnit}
-          onChange={(volumeUnit) => void change({ volumeUnit })}
+          onChange={(volumeUnit) => changeUnits({ volumeUnit })}
           testID="settings-volume"
         />
         <Choice

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -11,13 +12,18 @@ import { useAppStore, useFormat } from '../app/storeHooks';
 import { Button } from '../ui/Button';
 import type { Question } from '../ui/Dialog';
 import { useConfirm } from '../ui/DialogHost';
+import { StatusLine } from '../ui/StatusLine';
 import { Text } from '../ui/Text';
-import { FieldError } from '../ui/TextField';
 import { useBusy } from '../ui/useBusy';
 import type { SectionProps } from './sectionProps';
-import { unusualMessage } from './TemperatureSection';
+import { unusualWording } from './TemperatureSection';
 
-export function StartButton({ recipe, setup }: SectionProps): ReactElement {
+interface Props extends SectionProps {
+  /** Scrolls to what stands in the way. */
+  readonly showObstacle: () => void;
+}
+
+export function StartButton({ recipe, setup, showObstacle }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useAppStore();
@@ -30,8 +36,7 @@ export function StartButton({ recipe, setup }: SectionProps): ReactElement {
     const questions: Question[] = [];
     if (setup.unusualTemperature) {
       questions.push({
-        title: t('setup.unusualTitle', { temperature: format.temperature(actualTempC) }),
-        body: unusualMessage(recipe, actualTempC, t, format),
+        ...unusualWording(recipe, actualTempC, t, format),
         confirm: t('setup.startAnyway'),
       });
     }
@@ -52,14 +57,18 @@ export function StartButton({ recipe, setup }: SectionProps): ReactElement {
     for (const question of questionsBefore(plan)) {
       if (!(await confirm(question))) return;
     }
-    navigation.dispatch(StackActions.popToTop());
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Develop' }));
     await store.getState().beginRun(plan);
   });
 
   const first = plan && stepAt(plan, 0);
   return (
     <>
-      <FieldError>{problem && t(`setup.blocked.${problem}`, { days: limits.runDays })}</FieldError>
+      {problem && (
+        <StatusLine icon={CircleAlert} onPress={showObstacle}>
+          {t(`setup.blocked.${problem}`, { days: limits.runDays })}
+        </StatusLine>
+      )}
       {typeof plan?.betweenBaths === 'number' && plan.betweenBaths > 0 && (
         <Text centred variant="small">
           {t('during.tapThenPour')}

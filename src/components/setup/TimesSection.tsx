@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDuration } from '../../lib/format';
 import type { DurationProblem, DurationText } from '../../lib/input/duration';
+import { speedsOf, withTimes } from '../../lib/recipes/speeds';
 import type { Recipe, Step } from '../../lib/schema/recipe';
 import { useApp, useFormat } from '../app/storeHooks';
 import { useConfirm } from '../ui/DialogHost';
@@ -13,6 +14,7 @@ import { Text } from '../ui/Text';
 import { FieldError } from '../ui/TextField';
 import { useBusy } from '../ui/useBusy';
 import type { SectionProps } from './sectionProps';
+import { useGradually } from './useGradually';
 
 interface StepProps extends DurationText, Pick<SectionProps, 'setDraft'> {
   readonly step: Step;
@@ -61,21 +63,27 @@ interface Props extends SectionProps {
   readonly onSaved: (recipe: Recipe) => void;
 }
 
-export function TimesSection({ recipe, setup, setDraft, onSaved }: Props): ReactElement {
+export function TimesSection({ recipe, draft, setup, setDraft, onSaved }: Props): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const saveRecipe = useApp((state) => state.saveRecipe);
   const [saved, setSaved] = useState(false);
   const standard = useFormat().temperature(recipe.stdTempC);
-  const { overridden } = setup;
+  const { overrides } = setup;
+  const speed = draft.exposureIndex;
+  const steps = useGradually(setup.steps);
 
   const save = useBusy(async () => {
     const confirmed = await confirm({
       title: t('setup.saveTitle'),
-      body: t(recipe.builtIn ? 'setup.saveCopy' : 'setup.saveOwn', { standard }),
+      body: [
+        t(recipe.builtIn ? 'setup.saveCopy' : 'setup.saveOwn', { standard }),
+        ...(speed && speedsOf(recipe).length > 1 ? [t('setup.saveSpeed', { speed })] : []),
+      ].join('\n'),
       confirm: t('common.save'),
     });
-    const stored = confirmed && overridden && (await saveRecipe({ ...recipe, steps: overridden }));
+    const stored =
+      confirmed && overrides && (await saveRecipe(withTimes(recipe, speed, overrides)));
     if (!stored) return;
     setSaved(true);
     onSaved(stored);
@@ -86,17 +94,17 @@ export function TimesSection({ recipe, setup, setDraft, onSaved }: Props): React
       <Text variant="small" tone="muted">
         {t('setup.timesHint', { standard })}
       </Text>
-      {setup.steps.map(({ step, text, standardSec, adjustedSec }) => (
+      {steps.map(({ step, text, problem, time }) => (
         <StepTime
           key={step.id}
           step={step}
           {...text}
-          problem={standardSec.problem}
-          adjustedSec={adjustedSec}
+          problem={problem}
+          adjustedSec={time?.step.durationSec ?? null}
           setDraft={setDraft}
         />
       ))}
-      {overridden ? (
+      {overrides ? (
         <Notice action={{ label: t('setup.saveTimes'), onPress: save, testID: 'setup-save' }}>
           {t('setup.thisRunOnly')}
         </Notice>

@@ -9,7 +9,8 @@ import { StyleSheet } from 'react-native';
 import { formatDuration } from '../../lib/format';
 import type { Run } from '../../lib/schema/run';
 import { secondsSince } from '../../lib/timer/describe';
-import { useApp, useFormat } from '../app/storeHooks';
+import { isActive } from '../../lib/timer/position';
+import { useApp, useAppStore, useFormat } from '../app/storeHooks';
 import { whenNavigable } from '../navigation/navigationRef';
 import { space } from '../theme/metrics';
 import { Button } from '../ui/Button';
@@ -17,6 +18,7 @@ import { Icon } from '../ui/Icon';
 import { Card, Column, Fact, Row } from '../ui/layout';
 import { Scroll } from '../ui/Scroll';
 import { Text } from '../ui/Text';
+import { useBusy } from '../ui/useBusy';
 import { useCrowded } from './Messages';
 import { UndoButton, useCanUndo } from './UndoButton';
 import { useLightUp } from './useLightUp';
@@ -25,6 +27,7 @@ import { useLightUp } from './useLightUp';
 export function RunEnd({ run, endedAt }: { run: Run; endedAt: number }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const store = useAppStore();
   const lightUp = useLightUp();
   const closeRun = useApp((state) => state.closeRun);
   const endedToday = useApp(({ now }) => isSameDay(now, endedAt));
@@ -33,10 +36,17 @@ export function RunEnd({ run, endedAt }: { run: Run; endedAt: number }): ReactEl
   const finished = run.position.state === 'finished';
   const time = format.time(endedAt);
 
-  function writeJournal(): void {
-    whenNavigable((navigation) => navigation.dispatch(StackActions.push('JournalEntry', { run })));
+  function openEntry(): void {
+    whenNavigable((navigation) =>
+      navigation.dispatch(StackActions.push('JournalEntry', { entryId: run.id })),
+    );
     void closeRun();
   }
+  const writeJournal = useBusy(async () => {
+    const stored = await store.getState().addToJournal(run);
+    // Undo may have brought the run back while the entry was being stored.
+    if (stored && !isActive(store.getState().run)) lightUp(openEntry);
+  });
 
   return (
     <>
@@ -83,7 +93,7 @@ export function RunEnd({ run, endedAt }: { run: Run; endedAt: number }): ReactEl
             large
             kind="primary"
             label={t('timer.journal')}
-            onPress={() => lightUp(writeJournal)}
+            onPress={writeJournal}
             testID="timer-journal"
           />
         )}

@@ -13,7 +13,8 @@ export interface ChoiceProps<Value> {
   readonly nameOf: (value: Value) => string;
   /** Each option gets this with its value, or what this gives for its value. */
   readonly testID?: string | ((value: Value) => string);
-  readonly value: Value;
+  /** Undefined if none is chosen. */
+  readonly value: Value | undefined;
   readonly onChange: (value: Value) => void;
 }
 
@@ -36,12 +37,16 @@ export function Choice<Value>(props: ChoiceProps<Value>): ReactElement {
               aria-checked={chosen}
               label={nameOf(option)}
               onPress={() => onChange(option)}
-              fill={chosen ? 'accentFill' : 'surface'}
-              pressedFill={chosen ? 'accentFillPressed' : 'pressed'}
+              fill={chosen ? 'pressed' : 'surface'}
+              pressedFill={chosen ? 'surface' : 'pressed'}
               testID={typeof testID === 'string' ? `${testID}-${String(option)}` : testID?.(option)}
-              style={[styles.option, { borderColor: chosen ? colours.accent : colours.outline }]}
+              style={[
+                styles.option,
+                chosen && styles.chosen,
+                { borderColor: chosen ? colours.text : colours.outline },
+              ]}
             >
-              <Text variant="strong" tone={chosen ? 'onAccentFill' : 'text'} centred>
+              <Text variant="strong" tone={chosen ? 'text' : 'muted'} centred>
                 {nameOf(option)}
               </Text>
             </Touchable>
@@ -62,4 +67,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius,
   },
+  // As large as the others, so that choosing moves nothing.
+  chosen: { borderWidth: 3, paddingHorizontal: space.md - 2, paddingVertical: space.xs - 2 },
 });

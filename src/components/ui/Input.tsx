@@ -1,6 +1,7 @@
-import { use, useState, type ReactElement, type Ref } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { hasUnit } from '../../lib/input/typed';
 import { typeScale } from '../theme/fonts';
 import { radius, space, target } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
@@ -10,11 +11,10 @@ import { useTouchGuard } from './touch/TouchArea';
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   /** What a screen reader calls the field. */
   readonly label: string;
-  /** Shown after the text, inside the box. */
+  /** Shown after the text, inside the box, unless the user has typed one. */
   readonly unit?: string;
   readonly invalid?: boolean;
   readonly large?: boolean;
-  readonly ref?: Ref<TextInput>;
 }
 
 /** The box alone. `TextField` adds a visible label and the error. */
@@ -56,7 +56,7 @@ export function Input({ label, unit, invalid, large, ...rest }: InputProps): Rea
           rest.multiline && styles.multiline,
         ]}
       />
-      {unit !== undefined && (
+      {unit !== undefined && !hasUnit(rest.value ?? '') && (
         <Text aria-hidden variant={large ? 'figure' : 'small'} tone="muted" style={styles.unit}>
           {unit}
         </Text>

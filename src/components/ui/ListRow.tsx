@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 interface Props {
   readonly title: string;
   readonly detail?: string;
+  /** A further line under the detail. */
+  readonly note?: string;
   /** A figure at the row's end, and a small line under it. */
   readonly figure?: string;
   readonly figureDetail?: string;
@@ -19,10 +21,10 @@ interface Props {
 }
 
 export function ListRow(props: Props): ReactElement {
-  const { title, detail, figure, figureDetail } = props;
+  const { title, detail, note, figure, figureDetail } = props;
   return (
     <Touchable
-      label={[title, detail, figure, figureDetail].filter(Boolean).join(', ')}
+      label={[title, detail, note, figure, figureDetail].filter(Boolean).join(', ')}
       onPress={props.onPress}
       testID={props.testID}
       style={[styles.row, { borderColor: useTheme().colours.line }]}
@@ -31,20 +33,22 @@ export function ListRow(props: Props): ReactElement {
         <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
-        {!!detail && (
-          <Text variant="small" tone="muted" numberOfLines={2}>
-            {detail}
+        {[detail, note].filter(Boolean).map((line, index) => (
+          <Text key={index} variant="small" tone="muted" numberOfLines={2}>
+            {line}
           </Text>
-        )}
+        ))}
       </View>
       {figure === undefined ? (
         <Icon icon={ChevronRight} tone="muted" />
       ) : (
         <View style={styles.figure}>
           <Text variant="figure">{figure}</Text>
-          <Text variant="tiny" tone="muted">
-            {figureDetail}
-          </Text>
+          {figureDetail !== undefined && (
+            <Text variant="tiny" tone="muted">
+              {figureDetail}
+            </Text>
+          )}
         </View>
       )}
     </Touchable>

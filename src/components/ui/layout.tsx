@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { radius, space } from '../theme/metrics';
@@ -9,6 +9,7 @@ interface Props extends ViewProps {
   readonly gap?: keyof typeof space;
   /** Takes the room that its neighbours leave. */
   readonly grow?: boolean;
+  readonly ref?: Ref<View>;
 }
 
 export function Column({ gap = 'sm', grow, style, ...rest }: Props): ReactElement {

@@ -16,11 +16,21 @@ export function namedBatches({
   chemicals,
 }: Pick<Library, 'batches' | 'chemicals'>): NamedBatch[] {
   const names = new Map(chemicals.map(({ id, name }) => [id, name]));
-  return sortedBy(batches, ({ mixedAt }) => mixedAt)
+  const dayOf = ({ chemicalId, mixedAt }: Batch): string =>
+    chemicalId + new Date(mixedAt).toDateString();
+  const countByDay = new Map<string, number>();
+  return sortedBy(batches, ({ mixedAt, id }) => mixedAt + id)
+    .map((batch) => {
+      const number = (countByDay.get(dayOf(batch)) ?? 0) + 1;
+      countByDay.set(dayOf(batch), number);
+      return { batch, number };
+    })
     .reverse()
-    .flatMap(({ id, chemicalId, mixedAt }) => {
+    .flatMap(({ batch, number }) => {
+      const { id, chemicalId, mixedAt } = batch;
       const chemicalName = names.get(chemicalId);
-      return chemicalName === undefined ? [] : [{ id, chemicalName, mixedAt }];
+      const hasTwin = countByDay.get(dayOf(batch)) !== 1;
+      return chemicalName ? [{ id, chemicalName, mixedAt, ...(hasTwin && { number }) }] : [];
     });
 }
 

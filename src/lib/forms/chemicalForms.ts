@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { limits } from '../limits';
-import { chemicalSchema, type Batch, type Chemical } from '../schema/chemical';
+import { batchSchema, chemicalSchema, type Batch, type Chemical } from '../schema/chemical';
 import {
   dateField,
   dateText,
@@ -42,7 +42,8 @@ export function chemicalForm(
   };
 }
 
-interface BatchText extends Record<'volumeMl' | 'capacityRolls' | 'rollsUsed', string> {
+interface BatchText
+  extends Record<'volumeMl' | 'capacityRolls' | 'rollsUsed', string>, Pick<Batch, 'reused'> {
   readonly mixedAt: DateText;
 }
 
@@ -54,6 +55,7 @@ export function blankBatch(id: string, chemicalId: string, mixedAt: string): Bat
     volumeMl: 1000,
     capacityRolls: null,
     rollsUsed: 0,
+    reused: null,
     countedRunIds: [],
   };
 }
@@ -65,6 +67,7 @@ export function batchForm(context: FormContext, batch: Batch): Form<BatchText, B
       volumeMl: context.format.volumeNumber(batch.volumeMl),
       capacityRolls: String(batch.capacityRolls ?? ''),
       rollsUsed: String(batch.rollsUsed),
+      reused: batch.reused,
     },
     schema: z
       .object({
@@ -72,6 +75,7 @@ export function batchForm(context: FormContext, batch: Batch): Form<BatchText, B
         volumeMl: volumeField(context, batch.volumeMl),
         capacityRolls: wholeField(context, limits.batchCapacity, null),
         rollsUsed: wholeField(context, limits.batchRolls, 0),
+        reused: batchSchema.shape.reused,
       })
       .transform((read) => ({ ...batch, ...read })),
   };

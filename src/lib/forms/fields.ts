@@ -1,3 +1,4 @@
+import { isAfter } from 'date-fns/isAfter';
 import { isExists } from 'date-fns/isExists';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { TFunction } from 'i18next';
@@ -5,8 +6,15 @@ import { z } from 'zod';
 
 import type { Format } from '../format';
 import { temperatureMessage, volumeMessage } from '../input/messages';
-import { readTemperature } from '../input/temperature';
-import { amountWithin, readQuantity, readWholeNumber, type Typed } from '../input/typed';
+import { likelierReading, readTemperature } from '../input/temperature';
+import {
+  amountWithin,
+  hasUnit,
+  isSeveralNumbers,
+  readQuantity,
+  readWholeNumber,
+  type Typed,
+} from '../input/typed';
 import { readVolume } from '../input/volume';
 import { limits, type Range } from '../limits';
 import type { Dilution } from '../schema/fields';
@@ -16,6 +24,7 @@ export interface FormContext {
   readonly t: TFunction;
   readonly format: Format;
   readonly settings: Settings;
+  readonly now: () => string;
 }
 
 /** A form: its text to begin with, and the rules that turn that text into a record. */
@@ -64,17 +73,31 @@ export function wholeField<Blank>(
 }
 
 /** Keeps three decimals. */
-export function decimalField({ t, format }: FormContext, range: Range): Field<number> {
-  return field((text: string) => {
-    const quantity = readQuantity(text).value;
-    const read = quantity?.unit === '' ? amountWithin(quantity, range) : undefined;
-    if (read?.value !== undefined) return { value: Math.round(read.value * 1000) / 1000 };
-    const bounds = { min: format.number(range.min, 3), max: format.number(range.max, 3) };
-    return {
-      problem:
-        read?.problem === 'ambiguous' ? t('input.volume.ambiguous') : t('form.number', bounds),
-    };
-  });
+function readDecimal(
+  { t, format }: FormContext,
+  text: string,
+  range: Range,
+): Typed<number, string> {
+  const quantity = readQuantity(text).value;
+  const read = quantity?.unit === '' ? amountWithin(quantity, range) : undefined;
+  if (read?.value !== undefined) return { value: Math.round(read.value * 1000) / 1000 };
+  const bounds = { min: format.number(range.min, 3), max: format.number(range.max, 3) };
+  return {
+    problem: read?.problem === 'ambiguous' ? t('input.volume.ambiguous') : t('form.number', bounds),
+  };
+}
+
+export function decimalField(context: FormContext, range: Range): Field<number> {
+  return field((text: string) => readDecimal(context, text, range));
+}
+
+/** Null if the box is empty. It may be typed with its sign. */
+export function percentField(context: FormContext, range: Range): Field<number | null> {
+  return field<string, number | null>((text) =>
+    text.trim() === ''
+      ? { value: null }
+      : readDecimal(context, text.replace(/[%％]\s*$/, ''), range),
+  );
 }
 
 /** Left as it was shown, it gives back `stored` exactly, whatever the scale. */
@@ -85,7 +108,10 @@ export function temperatureField(
   return field((text: string) => {
     if (text === format.temperatureNumber(stored)) return { value: stored };
     const { value, problem } = readTemperature(text, settings.tempScale);
-    return problem ? { problem: temperatureMessage(problem, t, format) } : { value };
+    if (problem) return { problem: temperatureMessage(problem, t, format) };
+    return likelierReading(text, settings.tempScale) && !hasUnit(text)
+      ? { problem: t('input.temperature.unlikely', { temperature: format.temperature(value) }) }
+      : { value };
   });
 }
 
@@ -98,20 +124,28 @@ export function volumeField({ t, format, settings }: FormContext, stored: number
   });
 }
 
-export interface DilutionText {
-  readonly a: string;
-  readonly b: string;
-}
+/** `a2` is empty unless there is a second concentrate. */
+export type DilutionText = Readonly<Record<keyof Dilution, string>>;
 
-export function dilutionText({ format }: FormContext, { a, b }: Dilution): DilutionText {
-  return { a: format.number(a, 3), b: format.number(b, 3) };
+export function dilutionText({ format }: FormContext, { a, a2, b }: Dilution): DilutionText {
+  return { a: format.number(a, 3), a2: a2 ? format.number(a2, 3) : '', b: format.number(b, 3) };
 }
 
 export function dilutionField(context: FormContext): Field<Dilution, DilutionText> {
-  return z.object({
-    a: decimalField(context, limits.dilutionConcentrate),
-    b: decimalField(context, limits.dilutionWater),
-  });
+  const { dilutionConcentrate: concentrate, dilutionWater: water } = limits;
+  const parts = (text: string, range: Range): Typed<number, string> =>
+    isSeveralNumbers(text)
+      ? { problem: context.t('form.oneNumberEach') }
+      : readDecimal(context, text, range);
+  return z
+    .object({
+      a: field<string, number>((text) => parts(text, concentrate)),
+      a2: field<string, number>((text) =>
+        /^\s*0?\s*$/.test(text) ? { value: 0 } : parts(text, concentrate),
+      ),
+      b: field<string, number>((text) => parts(text, water)),
+    })
+    .transform(({ a, a2, b }) => (a2 > 0 ? { a, a2, b } : { a, b }));
 }
 
 /** Three boxes, because "1/2/27" is a different day in different places. */
@@ -130,15 +164,17 @@ export function dateText(instant: string): DateText {
   };
 }
 
-/** A day in the user's time zone, at the time of day that `stored` has. */
-export function dateField({ t }: FormContext, stored: string): Field<string, DateText> {
+/** A day up to today in the user's time zone, at the time of day that `stored` has. */
+export function dateField({ t, now }: FormContext, stored: string): Field<string, DateText> {
   return field((text: DateText) => {
     const day = readWholeNumber(text.day, { min: 1, max: 31 }).value;
     const month = readWholeNumber(text.month, { min: 1, max: 12 }).value;
     const year = readWholeNumber(text.year, limits.year).value;
     if (!year) return { problem: t('form.year') };
     if (!day || !month || !isExists(year, month - 1, day)) return { problem: t('form.date') };
-    if (isSameDay(stored, new Date(year, month - 1, day))) return { value: stored };
+    const midnight = new Date(year, month - 1, day);
+    if (isSameDay(stored, midnight)) return { value: stored };
+    if (isAfter(midnight, now())) return { problem: t('form.future') };
     const date = new Date(stored);
     date.setFullYear(year, month - 1, day);
     return { value: date.toISOString() };

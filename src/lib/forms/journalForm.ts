@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import type { NamedBatch } from '../chemistry/batch';
 import type { JournalEntry } from '../schema/journal';
-import type { Run } from '../schema/run';
 import {
   dateField,
   dateText,
@@ -21,23 +20,17 @@ interface JournalText extends Omit<
   readonly actualTempC: string;
 }
 
-/** A new entry, filled in from the run if there is one. */
-export function newEntry(
-  id: string,
-  now: string,
-  batches: readonly NamedBatch[],
-  run?: Run,
-): JournalEntry {
+export function newEntry(id: string, date: string): JournalEntry {
   return {
     id,
-    runId: run?.id ?? null,
-    recipeId: run?.recipeId ?? null,
-    date: run ? new Date(run.startedAt).toISOString() : now,
-    film: run?.film ?? '',
-    developerName: run?.developerName ?? '',
-    actualTempC: run?.actualTempC ?? 20,
-    batch: batches.find((batch) => batch.id === run?.batchId) ?? null,
-    development: run?.development ?? null,
+    runId: null,
+    recipeId: null,
+    date,
+    film: '',
+    developerName: '',
+    actualTempC: 20,
+    batch: null,
+    development: null,
     notes: '',
     rating: null,
   };

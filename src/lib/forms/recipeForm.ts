@@ -2,13 +2,15 @@ import { z } from 'zod';
 
 import { durationText, readDuration, type DurationText } from '../input/duration';
 import { limits } from '../limits';
-import type { Dilution } from '../schema/fields';
+import { lossesOf, revise, type Loss } from '../recipes/revise';
+import { ilfordSteps, namedSteps } from '../recipes/sequences';
 import { stepSchema, type Agitation, type Recipe, type Step } from '../schema/recipe';
 import {
   decimalField,
   dilutionField,
   dilutionText,
   field,
+  percentField,
   temperatureField,
   textField,
   wholeField,
@@ -17,16 +19,23 @@ import {
   type FormContext,
 } from './fields';
 
-export interface StepText extends Pick<Step, 'id' | 'kind' | 'name' | 'staysInBath'> {
+/** Long enough for tabular-grain films too. */
+const USUAL_FIXER_SEC = 300;
+
+interface StepText extends Pick<Step, 'id' | 'kind' | 'name' | 'staysInBath'> {
   readonly durationSec: DurationText;
   readonly agitation: Record<keyof Agitation, string>;
 }
 
-export interface RecipeText extends Pick<Recipe, 'film' | 'developerName' | 'chemicalId'> {
+export interface RecipeText extends Pick<
+  Recipe,
+  'film' | 'developerName' | 'chemicalId' | 'notes'
+> {
   readonly exposureIndex: string;
   readonly dilution: DilutionText;
   readonly stdTempC: string;
   readonly compFactor: string;
+  readonly reusePercent: string;
   readonly steps: StepText[];
 }
 
@@ -48,6 +57,7 @@ export function blankStep(id: string, kind: Step['kind'], name: string): Step {
   return { id, kind, name, durationSec: 0, agitation: null, staysInBath: false };
 }
 
+/** The usual black-and-white baths, with the developer's time left to fill in. */
 export function blankRecipe({ t }: FormContext, id: string, createdAt: string): Recipe {
   return {
     id,
@@ -59,7 +69,11 @@ export function blankRecipe({ t }: FormContext, id: string, createdAt: string): 
     dilution: { a: 1, b: 0 },
     stdTempC: 20,
     compFactor: 1.1,
-    steps: [blankStep(`${id}-1`, 'developer', t('recipe.stepNames.developer'))],
+    steps: namedSteps(ilfordSteps(0, USUAL_FIXER_SEC), id, t),
+    table: null,
+    speeds: [],
+    reusePercent: null,
+    notes: '',
     advice: [],
     minConcentrateMlPerRoll: null,
     sources: [],
@@ -86,16 +100,32 @@ function stepField(context: FormContext): z.ZodType<Step, StepText> {
         path: ['forSec'],
         message: t('recipeEditor.repeatNeedsBoth'),
       })
+      .refine(({ everySec, forSec }) => everySec === 0 || forSec <= everySec, {
+        path: ['forSec'],
+        message: t('recipeEditor.repeatTooLong'),
+      })
       .transform((agitation) => (agitation.initialSec + agitation.everySec > 0 ? agitation : null)),
   });
 }
 
-/** Advice and sources are about one developer at one strength, and would mislead about another. */
-function stillTrue(before: Recipe, developerName: string, { a, b }: Dilution): Partial<Recipe> {
-  if (developerName !== before.developerName) {
-    return { advice: [], minConcentrateMlPerRoll: null, sources: [] };
-  }
-  return a === before.dilution.a && b === before.dilution.b ? {} : { advice: [] };
+type Edited = Pick<Recipe, keyof RecipeText>;
+
+function recipeFields(
+  context: FormContext,
+  recipe: Recipe,
+): { [Name in keyof RecipeText]: z.ZodType<Edited[Name], RecipeText[Name]> } {
+  return {
+    film: textField(context, 'required'),
+    exposureIndex: wholeField(context, limits.exposureIndex, null),
+    developerName: textField(context, 'optional'),
+    chemicalId: z.string().nullable(),
+    dilution: dilutionField(context),
+    stdTempC: temperatureField(context, recipe.stdTempC),
+    compFactor: decimalField(context, limits.factor),
+    reusePercent: percentField(context, limits.reusePercent),
+    steps: z.array(stepField(context)),
+    notes: textField(context, 'notes'),
+  };
 }
 
 export function recipeForm(context: FormContext, recipe: Recipe): Form<RecipeText, Recipe> {
@@ -109,23 +139,24 @@ export function recipeForm(context: FormContext, recipe: Recipe): Form<RecipeTex
       dilution: dilutionText(context, recipe.dilution),
       stdTempC: format.temperatureNumber(recipe.stdTempC),
       compFactor: format.factor(recipe.compFactor),
+      reusePercent: recipe.reusePercent === null ? '' : format.number(recipe.reusePercent, 3),
       steps: recipe.steps.map(stepText),
+      notes: recipe.notes,
     },
     schema: z
-      .object({
-        film: textField(context, 'required'),
-        exposureIndex: wholeField(context, limits.exposureIndex, null),
-        developerName: textField(context, 'optional'),
-        chemicalId: z.string().nullable(),
-        dilution: dilutionField(context),
-        stdTempC: temperatureField(context, recipe.stdTempC),
-        compFactor: decimalField(context, limits.factor),
-        steps: z.array(stepField(context)),
-      })
-      .transform((read) => ({
-        ...recipe,
-        ...read,
-        ...stillTrue(recipe, read.developerName, read.dilution),
-      })),
+      .object(recipeFields(context, recipe))
+      .transform((read) => revise(recipe, { ...recipe, ...read })),
+  };
+}
+
+/** Tells what saving the form's text would drop. A field that is still wrong counts as unchanged. */
+export function lossesInForm(context: FormContext, recipe: Recipe): (text: RecipeText) => Loss[] {
+  const fields = Object.entries<z.ZodType>(recipeFields(context, recipe));
+  return (text) => {
+    const read = fields.flatMap(([name, schema]) => {
+      const { success, data } = schema.safeParse(text[name as keyof RecipeText]);
+      return success ? [[name, data]] : [];
+    });
+    return lossesOf(recipe, { ...recipe, ...Object.fromEntries(read) });
   };
 }

@@ -7,7 +7,7 @@ export interface DurationText {
   readonly seconds: string;
 }
 
-export type DurationProblem = 'notWhole' | 'secondsTooMany' | 'outOfRange';
+export type DurationProblem = 'notWhole' | 'secondsTooMany' | 'outOfRange' | 'tooLong';
 
 export function durationText(sec: number): DurationText {
   return { minutes: String(Math.floor(sec / 60)), seconds: String(sec % 60).padStart(2, '0') };
@@ -21,8 +21,7 @@ export function readDuration(text: DurationText): Typed<number, DurationProblem>
     return { problem: 'notWhole' };
   }
   if (seconds.problem === 'outOfRange') return { problem: 'secondsTooMany' };
+  if (minutes.problem === 'outOfRange') return { problem: 'tooLong' };
   const value = (minutes.value ?? 0) * 60 + (seconds.value ?? 0);
-  return minutes.problem === 'outOfRange' || value < limits.stepSec.min
-    ? { problem: 'outOfRange' }
-    : { value };
+  return value < limits.stepSec.min ? { problem: 'outOfRange' } : { value };
 }

@@ -15,6 +15,8 @@ describe('temperature', () => {
     '２０．５',
     '20。5',
     '20 , 5',
+    '20°5',
+    '20 º 5 C',
     '20.50\u00a0°C',
     '+20.5',
     '20.5 degrees Celsius',
@@ -34,6 +36,9 @@ describe('temperature', () => {
     ['  ', 'blank'],
     ['warm', 'notANumber'],
     ['20.5.1', 'notANumber'],
+    ['2 0', 'notANumber'],
+    ['20 5', 'notANumber'],
+    ['20.5°1', 'notANumber'],
     ['2e1', 'notANumber'],
     ['0x14', 'notANumber'],
     ['20-22', 'notANumber'],
@@ -52,15 +57,16 @@ describe('temperature', () => {
   });
 
   test.each([
-    ['68', 'C', 20, { amount: 68, scale: 'F' }],
-    ['102', 'C', 39, { amount: 102, scale: 'F' }],
-    ['20', 'F', 20, { amount: 20, scale: 'C' }],
-    ['39', 'F', 39, { amount: 39, scale: 'C' }],
-    ['24', 'C', 20, null],
-    ['35', 'C', 20, null],
-    ['20', 'C', 39, null],
-  ] as const)('%s in °%s for a standard of %d °C suggests %j', (text, scale, standard, reading) => {
-    expect(likelierReading(text, scale, standard)).toEqual(reading);
+    ['68', 'C', { amount: 68, scale: 'F' }],
+    ['102', 'C', { amount: 102, scale: 'F' }],
+    ['20', 'F', { amount: 20, scale: 'C' }],
+    ['39', 'F', { amount: 39, scale: 'C' }],
+    ['2', 'C', null],
+    ['45', 'C', null],
+    ['68 F', 'C', null],
+    ['200', 'C', null],
+  ] as const)('%s in °%s suggests %j', (text, scale, reading) => {
+    expect(likelierReading(text, scale)).toEqual(reading);
   });
 });
 
@@ -83,6 +89,7 @@ describe('volume', () => {
   test.each([
     ['49', 'outOfRange'],
     ['5001', 'outOfRange'],
+    ['2 50', 'notANumber'],
     ['2 cups', 'notANumber'],
   ])('%j is refused as %s', (text, problem) => {
     expect(readVolume(text, 'ml', limits.tankMl)).toEqual({ problem });
@@ -98,7 +105,10 @@ test.each([
   ['06', '', { value: 360 }],
   ['', '5', { value: 5 }],
   ['99', '59', { value: 5999 }],
-  ['100', '0', { problem: 'outOfRange' }],
+  ['100', '0', { problem: 'tooLong' }],
+  ['1 5', '0', { problem: 'notWhole' }],
+  ['1°5', '0', { problem: 'notWhole' }],
+  [' 15 ', '0', { value: 900 }],
   ['', '', { problem: 'outOfRange' }],
   ['6', '60', { problem: 'secondsTooMany' }],
   ['6.30', '', { problem: 'notWhole' }],

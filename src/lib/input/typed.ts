@@ -8,15 +8,31 @@ export type Typed<Value, Problem extends string> =
 /** Longer than any number with its unit, so that a stray paste is refused unread. */
 const LONGEST_NUMBER = 40;
 
-/** Drops spaces and degree signs, and makes full-width and upper-case characters plain. */
+/**
+ * Makes full-width and upper-case characters plain, and drops spaces and degree signs. Between two
+ * digits they leave a space, since "1 5" is not 15.
+ */
 function tidy(text: string): string {
   return text
-    .replace(/[º˚]/g, '')
+    .replace(/[º˚]/g, '°')
     .normalize('NFKC')
-    .replace(/[\s°\u200b-\u200f]/g, '')
+    .replace(/[\u200b-\u200f]/g, '')
+    .replace(/[\s°]+/g, (gap, at: number, whole: string) =>
+      /^\d\d$/.test(whole.charAt(at - 1) + whole.charAt(at + gap.length)) ? ' ' : '',
+    )
     .replace(/[。٫]/g, '.')
     .replace(/[−–]/g, '-')
     .toLowerCase();
+}
+
+/** Whether the text is several numbers, as "1 5", "1:50" and "1+50" are. */
+export function isSeveralNumbers(text: string): boolean {
+  return text.length <= LONGEST_NUMBER && /\d[ :+/-]\d/.test(tidy(text));
+}
+
+/** Whether a unit has been typed, so that none need be shown beside the text. */
+export function hasUnit(text: string): boolean {
+  return /[a-z]/.test(tidy(text.slice(0, LONGEST_NUMBER)));
 }
 
 export interface Quantity {

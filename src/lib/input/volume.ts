@@ -18,7 +18,10 @@ export function readVolume(
   unit: VolumeUnit,
   rangeMl: Range,
 ): Typed<number, VolumeProblem> {
-  const { value: quantity, problem } = readQuantity(text);
+  // A space may set off thousands, as in "1 000".
+  const { value: quantity, problem } = readQuantity(
+    text.replace(/^(\s*[1-9]\d{0,2})\s(?=\d{3}(?!\d))/, '$1'),
+  );
   if (!quantity) return { problem };
   const mlPerUnit = ML_PER_TYPED_UNIT.find(([name]) => name.test(quantity.unit || unit))?.[1];
   return mlPerUnit ? amountWithin(quantity, rangeMl, mlPerUnit) : { problem: 'notANumber' };

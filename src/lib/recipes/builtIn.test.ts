@@ -1,5 +1,5 @@
 import { builtIn, t } from '../../../test/fixtures';
-import { createFormat } from '../format';
+import { createFormat, plainSpaces } from '../format';
 import { recipeSchema } from '../schema/recipe';
 import { builtInRecipes } from './builtIn';
 import { adviceLines, agitationLine } from './wording';
@@ -26,12 +26,12 @@ test('their figures are the makers’', () => {
   );
   expect(figures).toEqual([
     'Ilford HP5 Plus 400 1+0 20 1.1 450/10/60/10 30/10/0/0 240/10/60/10 600 30',
-    'Ilford HP5 Plus 400 1+4 20 1.065 540/10/60/10 30/10/0/0 240/10/60/10 600 30',
+    'Ilford HP5 Plus 400 1+4 20 1.1 540/10/60/10 30/10/0/0 240/10/60/10 600 30',
     'Ilford FP4 Plus 125 1+1 20 1.1 660/10/60/10 30/10/0/0 240/10/60/10 600 30',
     'Ilford Pan F Plus 50 1+1 20 1.1 510/10/60/10 30/10/0/0 240/10/60/10 600 30',
-    'Ilford Delta 100 100 1+4 20 1.088 630/10/60/10 30/10/0/0 300/10/60/10 600 30',
+    'Ilford Delta 100 100 1+4 20 1.1 630/10/60/10 30/10/0/0 300/10/60/10 600 30',
     'Ilford Delta 400 400 1+4 20 1.1 480/10/60/10 30/10/0/0 300/10/60/10 600 30',
-    'Ilford Delta 3200 3200 1+4 20 1.079 570/10/60/10 30/10/0/0 300/10/60/10 600 30',
+    'Ilford Delta 3200 3200 1+4 20 1.1 570/10/60/10 30/10/0/0 300/10/60/10 600 30',
     'Kentmere Pan 400 400 1+9 20 1.096 390/10/60/10 30/10/0/0 240/10/60/10 600 30',
     'Kodak Tri-X 400 400 1+0 20 1.093 405/5/30/5 30/30/0/0 240/30/30/5 1200 30/5/0/0',
     'Kodak T-Max 100 100 1+31 20 1.093 360/5/30/5 30/30/0/0 300/30/30/5 1200 30/5/0/0',
@@ -44,7 +44,7 @@ test('their figures are the makers’', () => {
 });
 
 test('agitation is put into words', () => {
-  expect(builtIn('trix-d76').steps.map((step) => agitationLine(step, t))).toEqual([
+  expect(builtIn('trix-d76').steps.map((step) => plainSpaces(agitationLine(step, t)))).toEqual([
     'Agitate for the first 5 s, then 5 s every 30 s',
     'Agitate throughout',
     'Agitate for the first 30 s, then 5 s every 30 s',
@@ -61,6 +61,6 @@ test('advice gives temperatures in the user’s scale', () => {
     uses24HourClock: true,
   });
   expect(adviceLines(builtIn('c41-flexicolor'), t, format, 'F').join(' ')).toContain(
-    'within 0.27 °F of 100 °F',
+    'within 0.27\u00a0°F of 100\u00a0°F',
   );
 });

@@ -48,7 +48,7 @@ export const catalogue: readonly Entry[] = [
     developerName: 'Ilford Ilfotec DD-X',
     dilution: { a: 1, b: 4 },
     stdTempC: 20,
-    compFactor: 1.065,
+    compFactor: 1.1,
     steps: ilfordSteps(540, 240),
     sources: [
       'Ilford HP5 Plus (2018-11)',
@@ -93,7 +93,7 @@ export const catalogue: readonly Entry[] = [
     developerName: 'Ilford Ilfotec DD-X',
     dilution: { a: 1, b: 4 },
     stdTempC: 20,
-    compFactor: 1.088,
+    compFactor: 1.1,
     steps: ilfordSteps(630, 300),
     sources: [
       'Ilford Ilfotec DD-X (2019-08)',
@@ -123,7 +123,7 @@ export const catalogue: readonly Entry[] = [
     developerName: 'Ilford Ilfotec DD-X',
     dilution: { a: 1, b: 4 },
     stdTempC: 20,
-    compFactor: 1.079,
+    compFactor: 1.1,
     steps: ilfordSteps(570, 300),
     sources: ['Ilford Ilfotec DD-X (2019-08)', 'Ilford Film Processing Chart (2019-10)'],
   },
@@ -152,7 +152,12 @@ export const catalogue: readonly Entry[] = [
     compFactor: 1.093,
     steps: kodakSteps(405, 240),
     advice: ['freshStock'],
-    sources: ['Kodak ED-BWF (2016-02)', 'Kodak F-4017 (2021-10)', 'Kodak AJ-3 (2016-02)'],
+    sources: [
+      'Kodak ED-BWF (2016-02)',
+      'Kodak F-4017 (2021-10)',
+      'Kodak AJ-3 (2016-02)',
+      'Massive Dev Chart (EI 800–3200)',
+    ],
   },
   {
     id: 'tmax100-hc110',

@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import type { en } from '../locales/en';
 import type { Agitation, Step } from '../schema/recipe';
 
@@ -5,7 +7,7 @@ export interface BuiltInStep extends Omit<Step, 'id' | 'name'> {
   readonly name: keyof typeof en.recipe.stepNames;
 }
 
-function agitate(initialSec: number, everySec = 0, forSec = 0): Agitation {
+export function agitate(initialSec: number, everySec = 0, forSec = 0): Agitation {
   return { initialSec, everySec, forSec };
 }
 
@@ -16,6 +18,15 @@ function step(
   agitation: Agitation | null = null,
 ): BuiltInStep {
   return { kind, name, durationSec, agitation, staysInBath: false };
+}
+
+/** The steps for the recipe with this id, named in the user's language. */
+export function namedSteps(steps: readonly BuiltInStep[], recipeId: string, t: TFunction): Step[] {
+  return steps.map((each, index) => ({
+    ...each,
+    id: `${recipeId}-${index + 1}`,
+    name: t(`recipe.stepNames.${each.name}`),
+  }));
 }
 
 export function ilfordSteps(developerSec: number, fixerSec: number): BuiltInStep[] {

@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import type { Format } from '../format';
+import type { SumLine } from '../chemistry/stepTime';
+import { formatDuration, type Format } from '../format';
+import type { AsRun } from '../schema/journal';
 import type { Recipe, Step } from '../schema/recipe';
 import type { TempScale } from '../schema/settings';
 import { agitationFrom } from '../timer/agitation';
@@ -8,10 +10,32 @@ import { toScale } from '../units';
 
 const BLIX_TEMP_C = { min: 24, max: 40 };
 const FLEXICOLOR_TOLERANCE_C = 0.15;
+/** Advice that is wrong once the time allows for reuse. */
+const FOR_FRESH = new Set<Recipe['advice'][number]>([
+  'reuseAddsTime',
+  'freshStock',
+  'workingSolution',
+]);
 
-/** Such as "Ilford ID-11 · 1+1". */
-export function developerLine({ developerName, dilution }: Recipe, format: Format): string {
-  return [developerName, format.dilution(dilution)].filter(Boolean).join(' · ');
+/** Such as "Ilford ID-11 · 1+1 · EI 400". */
+export function developerLine(
+  parts: Pick<Recipe, 'developerName'> & Partial<Pick<AsRun, 'dilution' | 'exposureIndex'>>,
+  t: TFunction,
+  format: Format,
+): string {
+  const { developerName, dilution, exposureIndex: speed } = parts;
+  return [developerName, dilution && format.dilution(dilution), speed && t('recipe.ei', { speed })]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Such as "Temperature: 8:00 → 6:37". */
+export function sumLine(
+  cause: string,
+  { fromSec, toSec }: Omit<SumLine, 'cause'>,
+  t: TFunction,
+): string {
+  return t('recipe.sumLine', { cause, from: formatDuration(fromSec), to: formatDuration(toSec) });
 }
 
 export function agitationLine({ agitation, durationSec }: Step, t: TFunction): string {
@@ -23,17 +47,13 @@ export function agitationLine({ agitation, durationSec }: Step, t: TFunction): s
   return t(`recipe.agitation.${initial > 0 ? 'both' : 'repeating'}`, { initial, every, duration });
 }
 
-/** Small amounts are measured with a syringe, so they are given in ml whatever the unit. */
-export function exactMl(ml: number, format: Format): string {
-  return `${format.number(ml, 2)} ml`;
-}
-
 /** What the user must know to mix and use the recipe's chemistry, a sentence each. */
 export function adviceLines(
   recipe: Recipe,
   t: TFunction,
   format: Format,
   scale: TempScale,
+  reuseAdded = false,
 ): string[] {
   const values = {
     blixMin: format.temperature(BLIX_TEMP_C.min),
@@ -43,7 +63,9 @@ export function adviceLines(
   };
   const least = recipe.minConcentrateMlPerRoll;
   return [
-    ...recipe.advice.map((code) => t(`recipe.advice.${code}`, values)),
-    ...(least === null ? [] : [t('recipe.minConcentrate', { amount: exactMl(least, format) })]),
+    ...recipe.advice
+      .filter((code) => !(reuseAdded && FOR_FRESH.has(code)))
+      .map((code) => t(`recipe.advice.${code}`, values)),
+    ...(least === null ? [] : [t('recipe.minConcentrate', { amount: format.exactMl(least, 2) })]),
   ];
 }

@@ -25,11 +25,13 @@ export const batchSchema = z.object({
   volumeMl: z.number().positive(),
   capacityRolls: z.int().positive().nullable(),
   rollsUsed: z.int().nonnegative(),
+  /** Whether it is poured back and used again. Null until the user has said. */
+  reused: z.boolean().nullable(),
   /** The latest runs whose rolls are in `rollsUsed`. One write sets both, so none counts twice. */
   countedRunIds: z.array(idSchema),
 });
 export type Batch = z.infer<typeof batchSchema>;
 
 export function batchFromV1({ countedRunId, ...old }: Older): Older {
-  return { ...old, countedRunIds: countedRunId ? [countedRunId] : [] };
+  return { ...old, reused: null, countedRunIds: countedRunId ? [countedRunId] : [] };
 }

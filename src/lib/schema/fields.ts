@@ -12,9 +12,14 @@ export const instantSchema = z.iso
   .overwrite((text) => (text.endsWith('Z') ? text : new Date(text).toISOString()));
 export const tempCSchema = z.number().min(limits.tempC.min).max(limits.tempC.max);
 export const tankMlSchema = z.number().min(limits.tankMl.min).max(limits.tankMl.max);
+export const exposureIndexSchema = z.int().positive();
 
-/** `a` parts of concentrate to `b` parts of water. */
-export const dilutionSchema = z.object({ a: z.number().positive(), b: z.number().nonnegative() });
+/** `a` parts of concentrate, and `a2` of a second one if there is one, to `b` parts of water. */
+export const dilutionSchema = z.object({
+  a: z.number().positive(),
+  a2: z.number().positive().optional(),
+  b: z.number().nonnegative(),
+});
 export type Dilution = z.infer<typeof dilutionSchema>;
 
 /** What happens between baths: the seconds allowed for pouring, or waiting for a tap. */

@@ -7,6 +7,8 @@ export const input = {
     blank: 'Gib die Temperatur ein.',
     notANumber: 'Gib die Temperatur als Zahl ein, etwa {{example}}.',
     outOfRange: 'Die Temperatur muss zwischen {{min}} und {{max}} liegen.',
+    unlikely:
+      'Bei {{temperature}} wird kein Film entwickelt. Wenn es so gemeint ist, tippe die Einheit dazu.',
   },
   volume: {
     blank: 'Gib das Volumen ein.',
@@ -18,6 +20,8 @@ export const input = {
     notWhole: 'Nur ganze Zahlen: Minuten ins erste Feld, Sekunden ins zweite.',
     secondsTooMany: 'Sekunden gehen bis 59.',
     outOfRange: 'Ein Schritt dauert 0:01 bis 99:59.',
+    tooLong:
+      'Ein Schritt dauert bis zu 99:59. Füge für mehr im Rezept einen Schritt mit „Bleibt im selben Bad“ an.',
   },
   wholeNumber: 'Gib eine ganze Zahl von {{min}} bis {{max}} ein.',
 };
@@ -44,4 +48,8 @@ export const form = {
   keepEditing: 'Weiter bearbeiten',
   deleteTitle: '„{{name}}“ löschen?',
   deleteBody: 'Das lässt sich nicht rückgängig machen.',
+  future: 'Dieser Tag liegt in der Zukunft.',
+  oneNumberEach:
+    'In jedes Feld gehört eine Zahl: Teile Konzentrat, dann Teile Wasser. Tippe für 1+50 also 1 und 50.',
+  secondConcentrate: 'Zweites Konzentrat',
 };

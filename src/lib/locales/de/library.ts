@@ -31,8 +31,23 @@ export const batches = {
   used: 'Filme: {{used}}',
   usedOf: 'Filme: {{used}} von {{capacity}}',
   exhausted: 'Erschöpft',
-  exhaustedWarning: 'Dieser Ansatz ist erschöpft und wirkt vielleicht zu schwach.',
-  overCapacity: 'Mit diesen Filmen wird die Kapazität des Ansatzes überschritten.',
+  warnings: {
+    exhaustedDeveloper: 'Dieser Ansatz ist erschöpft und entwickelt vielleicht zu schwach.',
+    exhausted: 'Dieser Ansatz ist erschöpft und wirkt vielleicht nicht mehr.',
+    overCapacity: 'Mit diesen Filmen wird die Kapazität des Ansatzes überschritten.',
+    overused:
+      'Damit kommt der Ansatz auf über {{most}} Filme je Liter. Mehr Zeit gleicht das vielleicht nicht aus.',
+  },
+  reuseQuestion: 'Sind das {{volume}} Arbeitslösung, die du zurückgießt und wieder verwendest?',
+  reused: 'Wird zurückgegossen und wieder verwendet',
+  reuse: {
+    yes: 'Ja, wiederverwendet',
+    no: 'Nein, jedes Mal frisch',
+    ask: 'Bei Bedarf fragen',
+  },
+  isReused: 'Wiederverwendet: Jeder Film verlängert die Zeit.',
+  isFresh: 'Jedes Mal frisch: Die Zeit bleibt gleich.',
+  change: 'Ändern',
 };
 
 export const journal = {
@@ -43,6 +58,10 @@ export const journal = {
   date: 'Datum',
   rating: 'Bewertung',
   rated: 'Bewertung {{rating}} von 5',
+  search: 'Film, Entwickler oder Notiz suchen',
+  noMatch: 'Kein Eintrag passt zu „{{query}}“. Versuche weniger Wörter.',
+  again: 'Wiederholen',
+  asRun: 'So wurde entwickelt',
 };
 
 export const settings = {

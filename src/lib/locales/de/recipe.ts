@@ -48,9 +48,9 @@ export const recipe = {
   agitation: {
     none: 'Keine Bewegung',
     continuous: 'Durchgehend kippen',
-    opening: 'Die ersten {{initial}} s kippen',
-    repeating: 'Alle {{every}} s für {{duration}} s kippen',
-    both: 'Die ersten {{initial}} s kippen, dann alle {{every}} s für {{duration}} s',
+    opening: 'Die ersten {{initial}} s kippen',
+    repeating: 'Alle {{every}} s für {{duration}} s kippen',
+    both: 'Die ersten {{initial}} s kippen, dann alle {{every}} s für {{duration}} s',
   },
   advice: {
     freshStock: 'Die Zeit gilt für frische, unverdünnte Stammlösung.',
@@ -63,12 +63,26 @@ export const recipe = {
     preSoak: 'Wer vorwässert, tut es eine Minute lang und gießt vor dem Start aus.',
     optionalStabiliser: 'Der Stabilisator kann entfallen.',
     blixTemperature: 'Bleichfix und Wässerung zwischen {{blixMin}} und {{blixMax}} halten.',
-    reuseAddsTime: 'Beim Quart-Kit je bereits entwickeltem Film 2 % zur Entwicklungszeit addieren.',
+    reuseAddsTime: 'Beim Quart-Kit je bereits entwickeltem Film 2 % zur Entwicklungszeit addieren.',
     holdTemperature:
       'Den Entwickler auf {{standard}} ± {{tolerance}} halten; die Zeit gleicht Abweichungen nicht aus.',
     otherKits: 'Bleich- und Fixierzeiten hängen vom Kit ab, prüfe also deine.',
   },
   minConcentrate: 'Mindestens {{amount}} Konzentrat pro Film verwenden.',
+  ei: 'EI {{speed}}',
+  sumLine: '{{cause}}: {{from}} → {{to}}',
+  causes: {
+    override: 'Deine Zeit',
+    reuse: 'Wiederverwendung',
+    temperature: 'Temperatur',
+    extended: 'Verlängert',
+  },
+  reuseValue: '+{{percent}} je Film und Liter',
+  table: 'Die Zeit folgt der Temperaturtabelle von {{maker}}, außerhalb davon dem Faktor.',
+  tableWithAgitation:
+    'Zeit und Kipprhythmus folgen der Temperaturtabelle von {{maker}}. Außerhalb bestimmt der Faktor die Zeit.',
+  otherSpeeds: 'Entwickler bei anderer Empfindlichkeit',
+  staysInBath: 'Bleibt im selben Bad',
 };
 
 export const recipeEditor = {
@@ -99,4 +113,17 @@ export const recipeEditor = {
   deleteStep: 'Schritt löschen',
   addStep: 'Schritt hinzufügen',
   stepLimit: 'Ein Rezept kann bis zu {{max}} Schritte haben.',
+  staysHint: 'Die Dose wird vor diesem Schritt nicht geleert.',
+  repeatTooLong: 'Das ist länger als „Dann alle“. Sind beide vertauscht?',
+  reuse: 'Zuschlag bei Wiederverwendung (optional)',
+  reuseHint: 'Je Film, den ein Liter eines wiederverwendeten Ansatzes entwickelt hat.',
+  loses: 'Beim Speichern entfallen diese Herstellerangaben: {{list}}.',
+  losses: {
+    separator: ', ',
+    table: 'Temperaturtabelle',
+    agitation: 'Kippen je Temperatur',
+    speeds: 'andere Empfindlichkeiten',
+    advice: 'Hinweise',
+    minConcentrate: 'Mindestmenge Konzentrat',
+  },
 };

@@ -7,6 +7,7 @@ export const input = {
     blank: 'Enter the temperature.',
     notANumber: 'Enter the temperature as a number, such as {{example}}.',
     outOfRange: 'The temperature must be between {{min}} and {{max}}.',
+    unlikely: 'No film is developed at {{temperature}}. If you do mean it, type the unit too.',
   },
   volume: {
     blank: 'Enter the volume.',
@@ -18,6 +19,8 @@ export const input = {
     notWhole: 'Use whole numbers: minutes in the first box, seconds in the second.',
     secondsTooMany: 'Seconds go up to 59.',
     outOfRange: 'A step lasts from 0:01 to 99:59.',
+    tooLong:
+      'A step lasts up to 99:59. For longer, add a step in the recipe and mark it “Stays in the same bath”.',
   },
   wholeNumber: 'Enter a whole number from {{min}} to {{max}}.',
 };
@@ -44,4 +47,8 @@ export const form = {
   keepEditing: 'Keep editing',
   deleteTitle: 'Delete “{{name}}”?',
   deleteBody: 'This cannot be undone.',
+  future: 'That day is still to come.',
+  oneNumberEach:
+    'Each box takes one number: parts of concentrate, then parts of water. For 1+50, type 1 and 50.',
+  secondConcentrate: 'Second concentrate',
 };

@@ -31,8 +31,23 @@ export const batches = {
   used: 'Rolls: {{used}}',
   usedOf: 'Rolls: {{used}} of {{capacity}}',
   exhausted: 'Exhausted',
-  exhaustedWarning: 'This batch is exhausted, and may develop weakly.',
-  overCapacity: 'These rolls take the batch past its capacity.',
+  warnings: {
+    exhaustedDeveloper: 'This batch is exhausted, and may develop weakly.',
+    exhausted: 'This batch is exhausted, and may no longer do its job.',
+    overCapacity: 'These rolls take the batch past its capacity.',
+    overused:
+      'This run takes the batch past {{most}} rolls a litre, where more time may not make up for it.',
+  },
+  reuseQuestion: 'Is this batch {{volume}} of working solution that you pour back and use again?',
+  reused: 'Poured back and used again',
+  reuse: {
+    yes: 'Yes, reused',
+    no: 'No, fresh each time',
+    ask: 'Ask when it matters',
+  },
+  isReused: 'Reused, so each roll adds time.',
+  isFresh: 'Fresh each time, so no time is added.',
+  change: 'Change',
 };
 
 export const journal = {
@@ -43,6 +58,10 @@ export const journal = {
   date: 'Date',
   rating: 'Rating',
   rated: 'Rated {{rating}} of 5',
+  search: 'Search film, developer or notes',
+  noMatch: 'No entry matches “{{query}}”. Try fewer words.',
+  again: 'Run again',
+  asRun: 'As developed',
 };
 
 export const settings = {

@@ -48,9 +48,9 @@ export const recipe = {
   agitation: {
     none: 'No agitation',
     continuous: 'Agitate throughout',
-    opening: 'Agitate for the first {{initial}} s',
-    repeating: 'Agitate for {{duration}} s every {{every}} s',
-    both: 'Agitate for the first {{initial}} s, then {{duration}} s every {{every}} s',
+    opening: 'Agitate for the first {{initial}} s',
+    repeating: 'Agitate for {{duration}} s every {{every}} s',
+    both: 'Agitate for the first {{initial}} s, then {{duration}} s every {{every}} s',
   },
   advice: {
     freshStock: 'The time is for fresh stock solution, undiluted.',
@@ -62,12 +62,26 @@ export const recipe = {
     preSoak: 'If you pre-soak, do it for one minute and drain before you press Start.',
     optionalStabiliser: 'The stabiliser may be left out.',
     blixTemperature: 'Keep blix and wash between {{blixMin}} and {{blixMax}}.',
-    reuseAddsTime: 'With a quart kit, add 2 % to the developer time for each roll it has done.',
+    reuseAddsTime: 'With a quart kit, add 2 % to the developer time for each roll it has done.',
     holdTemperature:
       'Hold the developer within {{tolerance}} of {{standard}}; time cannot make up for a difference.',
     otherKits: 'Bleach and fixer times differ between kits, so check yours.',
   },
   minConcentrate: 'Use at least {{amount}} of concentrate per roll.',
+  ei: 'EI {{speed}}',
+  sumLine: '{{cause}}: {{from}} → {{to}}',
+  causes: {
+    override: 'Your time',
+    reuse: 'Reuse',
+    temperature: 'Temperature',
+    extended: 'Extended',
+  },
+  reuseValue: '+{{percent}} for each roll a litre',
+  table: 'The time follows {{maker}}’s temperature table, and the factor beyond its ends.',
+  tableWithAgitation:
+    'Time and agitation follow {{maker}}’s temperature table. Beyond its ends, the factor sets the time.',
+  otherSpeeds: 'Developer at other speeds',
+  staysInBath: 'Stays in the same bath',
 };
 
 export const recipeEditor = {
@@ -98,4 +112,17 @@ export const recipeEditor = {
   deleteStep: 'Delete step',
   addStep: 'Add step',
   stepLimit: 'A recipe can have up to {{max}} steps.',
+  staysHint: 'The tank is not drained before this step.',
+  repeatTooLong: 'This is longer than “Then every”. Are the two swapped?',
+  reuse: 'Added time for reuse (optional)',
+  reuseHint: 'For each roll that a litre of a reused batch has developed.',
+  loses: 'Saving drops the maker’s {{list}}.',
+  losses: {
+    separator: ', ',
+    table: 'temperature table',
+    agitation: 'agitation by temperature',
+    speeds: 'other speeds',
+    advice: 'advice',
+    minConcentrate: 'warning of too little concentrate',
+  },
 };

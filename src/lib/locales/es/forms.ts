@@ -7,6 +7,8 @@ export const input = {
     blank: 'Escribe la temperatura.',
     notANumber: 'Escribe la temperatura como un número, por ejemplo {{example}}.',
     outOfRange: 'La temperatura debe estar entre {{min}} y {{max}}.',
+    unlikely:
+      'Ninguna película se revela a {{temperature}}. Si es lo que quieres, escribe también la unidad.',
   },
   volume: {
     blank: 'Escribe el volumen.',
@@ -18,6 +20,8 @@ export const input = {
     notWhole: 'Usa números enteros: minutos en la primera casilla y segundos en la segunda.',
     secondsTooMany: 'Los segundos llegan hasta 59.',
     outOfRange: 'Un paso dura de 0:01 a 99:59.',
+    tooLong:
+      'Un paso dura hasta 99:59. Para más, añade un paso a la receta y marca «Sigue en el mismo baño».',
   },
   wholeNumber: 'Escribe un número entero de {{min}} a {{max}}.',
 };
@@ -44,4 +48,8 @@ export const form = {
   keepEditing: 'Seguir editando',
   deleteTitle: '¿Eliminar «{{name}}»?',
   deleteBody: 'No se puede deshacer.',
+  future: 'Ese día aún no ha llegado.',
+  oneNumberEach:
+    'Cada casilla lleva un número: partes de concentrado y partes de agua. Para 1+50, escribe 1 y 50.',
+  secondConcentrate: 'Segundo concentrado',
 };

@@ -34,8 +34,23 @@ export const batches = {
   used: 'Carretes: {{used}}',
   usedOf: 'Carretes: {{used}} de {{capacity}}',
   exhausted: 'Agotado',
-  exhaustedWarning: 'Este lote está agotado y puede revelar poco.',
-  overCapacity: 'Con estos carretes se supera la capacidad del lote.',
+  warnings: {
+    exhaustedDeveloper: 'Este lote está agotado y puede revelar poco.',
+    exhausted: 'Este lote está agotado y puede que ya no actúe.',
+    overCapacity: 'Con estos carretes el lote supera su capacidad.',
+    overused: 'Así el lote pasa de {{most}} carretes por litro, y más tiempo puede no compensarlo.',
+  },
+  reuseQuestion:
+    '¿Este lote son {{volume}} de solución de trabajo que devuelves a la botella y reutilizas?',
+  reused: 'Se devuelve a la botella y se reutiliza',
+  reuse: {
+    yes: 'Sí, se reutiliza',
+    no: 'No, nuevo cada vez',
+    ask: 'Preguntar si hace falta',
+  },
+  isReused: 'Se reutiliza: cada carrete añade tiempo.',
+  isFresh: 'Nuevo cada vez: no se añade tiempo.',
+  change: 'Cambiar',
 };
 
 export const journal = {
@@ -46,6 +61,10 @@ export const journal = {
   date: 'Fecha',
   rating: 'Valoración',
   rated: 'Valoración: {{rating}} de 5',
+  search: 'Buscar película, revelador o notas',
+  noMatch: 'Ninguna entrada coincide con «{{query}}». Prueba con menos palabras.',
+  again: 'Repetir',
+  asRun: 'Cómo se reveló',
 };
 
 export const settings = {

@@ -49,9 +49,9 @@ export const recipe = {
   agitation: {
     none: 'Sin agitación',
     continuous: 'Agitación continua',
-    opening: 'Agita los primeros {{initial}} s',
-    repeating: 'Agita {{duration}} s cada {{every}} s',
-    both: 'Agita los primeros {{initial}} s y luego {{duration}} s cada {{every}} s',
+    opening: 'Agita los primeros {{initial}} s',
+    repeating: 'Agita {{duration}} s cada {{every}} s',
+    both: 'Agita los primeros {{initial}} s y luego {{duration}} s cada {{every}} s',
   },
   advice: {
     freshStock: 'El tiempo es para solución madre fresca, sin diluir.',
@@ -64,12 +64,26 @@ export const recipe = {
     optionalStabiliser: 'El estabilizador es opcional.',
     blixTemperature: 'Mantén el blix y el lavado entre {{blixMin}} y {{blixMax}}.',
     reuseAddsTime:
-      'Con el kit de un cuarto de galón, suma un 2 % al revelado por cada carrete ya procesado.',
+      'Con el kit de un cuarto de galón, suma un 2 % al revelado por cada carrete ya procesado.',
     holdTemperature:
       'Mantén el revelador a {{standard}} ± {{tolerance}}; el tiempo no compensa una diferencia.',
     otherKits: 'Los tiempos de blanqueo y fijado varían según el kit; comprueba el tuyo.',
   },
   minConcentrate: 'Usa al menos {{amount}} de concentrado por carrete.',
+  ei: 'EI {{speed}}',
+  sumLine: '{{cause}}: {{from}} → {{to}}',
+  causes: {
+    override: 'Tu tiempo',
+    reuse: 'Reutilización',
+    temperature: 'Temperatura',
+    extended: 'Alargado',
+  },
+  reuseValue: '+{{percent}} por carrete y litro',
+  table: 'El tiempo sigue la tabla de temperaturas de {{maker}} y, fuera de ella, el factor.',
+  tableWithAgitation:
+    'El tiempo y la agitación siguen la tabla de temperaturas de {{maker}}. Fuera de ella, el factor fija el tiempo.',
+  otherSpeeds: 'Revelador a otras sensibilidades',
+  staysInBath: 'Sigue en el mismo baño',
 };
 
 export const recipeEditor = {
@@ -100,4 +114,17 @@ export const recipeEditor = {
   deleteStep: 'Eliminar paso',
   addStep: 'Añadir paso',
   stepLimit: 'Una receta admite hasta {{max}} pasos.',
+  staysHint: 'El tanque no se vacía antes de este paso.',
+  repeatTooLong: 'Es más largo que «Luego cada». ¿Están al revés?',
+  reuse: 'Tiempo extra por reutilización (opcional)',
+  reuseHint: 'Por cada carrete que haya revelado un litro de un lote reutilizado.',
+  loses: 'Al guardar se pierde, del fabricante: {{list}}.',
+  losses: {
+    separator: ', ',
+    table: 'tabla de temperaturas',
+    agitation: 'agitación según temperatura',
+    speeds: 'otras sensibilidades',
+    advice: 'consejos',
+    minConcentrate: 'mínimo de concentrado',
+  },
 };

@@ -7,6 +7,8 @@ export const input = {
     blank: 'Saisissez la température.',
     notANumber: 'Saisissez la température en chiffres, par exemple {{example}}.',
     outOfRange: 'La température doit être comprise entre {{min}} et {{max}}.',
+    unlikely:
+      'Aucun film ne se développe à {{temperature}}. Si c’est voulu, saisissez aussi l’unité.',
   },
   volume: {
     blank: 'Saisissez le volume.',
@@ -19,6 +21,8 @@ export const input = {
       'Utilisez des entiers : les minutes dans la première case, les secondes dans la seconde.',
     secondsTooMany: 'Les secondes vont jusqu’à 59.',
     outOfRange: 'Une étape dure de 0:01 à 99:59.',
+    tooLong:
+      'Une étape dure au plus 99:59. Au-delà, ajoutez à la recette une étape marquée « Reste dans le même bain ».',
   },
   wholeNumber: 'Saisissez un entier de {{min}} à {{max}}.',
 };
@@ -45,4 +49,8 @@ export const form = {
   keepEditing: 'Continuer à modifier',
   deleteTitle: 'Supprimer « {{name}} » ?',
   deleteBody: 'Cette action est définitive.',
+  future: 'Ce jour est encore à venir.',
+  oneNumberEach:
+    'Un seul nombre par case : parts de concentré, puis parts d’eau. Pour 1+50, saisissez 1 et 50.',
+  secondConcentrate: 'Second concentré',
 };

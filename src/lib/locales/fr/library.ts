@@ -34,8 +34,24 @@ export const batches = {
   used: 'Films : {{used}}',
   usedOf: 'Films : {{used}} sur {{capacity}}',
   exhausted: 'Épuisé',
-  exhaustedWarning: 'Ce lot est épuisé et risque de sous-développer.',
-  overCapacity: 'Ces films dépassent la capacité du lot.',
+  warnings: {
+    exhaustedDeveloper: 'Ce lot est épuisé et risque de sous-développer.',
+    exhausted: 'Ce lot est épuisé et risque de ne plus agir.',
+    overCapacity: 'Avec ces films, le lot dépasse sa capacité.',
+    overused:
+      'Le lot dépassera {{most}} films par litre, et allonger le temps peut ne plus suffire.',
+  },
+  reuseQuestion:
+    'Ce lot est-il {{volume}} de solution de travail que vous reversez et réutilisez ?',
+  reused: 'Reversé et réutilisé',
+  reuse: {
+    yes: 'Oui, réutilisé',
+    no: 'Non, neuf à chaque fois',
+    ask: 'Demander au besoin',
+  },
+  isReused: 'Réutilisé : chaque film allonge le temps.',
+  isFresh: 'Neuf à chaque fois : le temps ne change pas.',
+  change: 'Modifier',
 };
 
 export const journal = {
@@ -46,6 +62,10 @@ export const journal = {
   date: 'Date',
   rating: 'Note',
   rated: 'Note : {{rating}} sur 5',
+  search: 'Chercher film, révélateur ou note',
+  noMatch: 'Aucune entrée pour « {{query}} ». Essayez avec moins de mots.',
+  again: 'Refaire',
+  asRun: 'Développement effectué',
 };
 
 export const settings = {

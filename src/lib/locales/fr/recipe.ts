@@ -49,8 +49,8 @@ export const recipe = {
     none: 'Sans agitation',
     continuous: 'Agitation continue',
     opening: 'Agiter les {{initial}} premières s',
-    repeating: 'Agiter {{duration}} s toutes les {{every}} s',
-    both: 'Agiter {{initial}} s au début, puis {{duration}} s toutes les {{every}} s',
+    repeating: 'Agiter {{duration}} s toutes les {{every}} s',
+    both: 'Agiter {{initial}} s au début, puis {{duration}} s toutes les {{every}} s',
   },
   advice: {
     freshStock: 'Le temps vaut pour une solution de réserve neuve, non diluée.',
@@ -70,6 +70,20 @@ export const recipe = {
     otherKits: 'Les temps de blanchiment et de fixage varient selon le kit : vérifiez le vôtre.',
   },
   minConcentrate: 'Utilisez au moins {{amount}} de concentré par film.',
+  ei: 'IE {{speed}}',
+  sumLine: '{{cause}} : {{from}} → {{to}}',
+  causes: {
+    override: 'Votre temps',
+    reuse: 'Réutilisation',
+    temperature: 'Température',
+    extended: 'Prolongé',
+  },
+  reuseValue: '+{{percent}} par film et par litre',
+  table: 'Le temps suit la table de températures de {{maker}}, puis le facteur au-delà.',
+  tableWithAgitation:
+    'Le temps et l’agitation suivent la table de températures de {{maker}}. Au-delà, le facteur fixe le temps.',
+  otherSpeeds: 'Révélateur aux autres sensibilités',
+  staysInBath: 'Reste dans le même bain',
 };
 
 export const recipeEditor = {
@@ -100,4 +114,17 @@ export const recipeEditor = {
   deleteStep: 'Supprimer l’étape',
   addStep: 'Ajouter une étape',
   stepLimit: 'Une recette compte au plus {{max}} étapes.',
+  staysHint: 'La cuve n’est pas vidée avant cette étape.',
+  repeatTooLong: 'C’est plus long que « Puis toutes les ». Les deux sont-ils inversés ?',
+  reuse: 'Temps ajouté en réutilisation (facultatif)',
+  reuseHint: 'Par film déjà développé dans un litre d’un lot réutilisé.',
+  loses: 'Enregistrer retire ces données du fabricant : {{list}}.',
+  losses: {
+    separator: ', ',
+    table: 'table de températures',
+    agitation: 'agitation selon la température',
+    speeds: 'autres sensibilités',
+    advice: 'conseils',
+    minConcentrate: 'minimum de concentré',
+  },
 };

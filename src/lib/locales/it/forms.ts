@@ -7,6 +7,7 @@ export const input = {
     blank: 'Inserisci la temperatura.',
     notANumber: 'Inserisci la temperatura come numero, ad esempio {{example}}.',
     outOfRange: 'La temperatura deve essere tra {{min}} e {{max}}.',
+    unlikely: 'Nessuna pellicola si sviluppa a {{temperature}}. Se è voluto, scrivi anche l’unità.',
   },
   volume: {
     blank: 'Inserisci il volume.',
@@ -18,6 +19,8 @@ export const input = {
     notWhole: 'Usa numeri interi: i minuti nella prima casella, i secondi nella seconda.',
     secondsTooMany: 'I secondi arrivano a 59.',
     outOfRange: 'Una fase dura da 0:01 a 99:59.',
+    tooLong:
+      'Una fase dura fino a 99:59. Per andare oltre, aggiungi alla ricetta una fase con «Resta nello stesso bagno».',
   },
   wholeNumber: 'Inserisci un numero intero da {{min}} a {{max}}.',
 };
@@ -44,4 +47,8 @@ export const form = {
   keepEditing: 'Continua a modificare',
   deleteTitle: 'Eliminare «{{name}}»?',
   deleteBody: 'Non si può annullare.',
+  future: 'Quel giorno deve ancora arrivare.',
+  oneNumberEach:
+    'Un solo numero per casella: parti di concentrato, poi parti d’acqua. Per 1+50, scrivi 1 e 50.',
+  secondConcentrate: 'Secondo concentrato',
 };

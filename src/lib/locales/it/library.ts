@@ -34,8 +34,24 @@ export const batches = {
   used: 'Rullini: {{used}}',
   usedOf: 'Rullini: {{used}} su {{capacity}}',
   exhausted: 'Esaurito',
-  exhaustedWarning: 'Questo lotto è esaurito e potrebbe sviluppare poco.',
-  overCapacity: 'Con questi rullini si supera la capacità del lotto.',
+  warnings: {
+    exhaustedDeveloper: 'Questo lotto è esaurito e potrebbe sviluppare poco.',
+    exhausted: 'Questo lotto è esaurito e potrebbe non agire più.',
+    overCapacity: 'Con questi rullini il lotto supera la sua capacità.',
+    overused:
+      'Così il lotto supera i {{most}} rullini per litro, e più tempo potrebbe non bastare.',
+  },
+  reuseQuestion:
+    'Questo lotto è {{volume}} di soluzione di lavoro che rimetti in bottiglia e riusi?',
+  reused: 'Rimesso in bottiglia e riusato',
+  reuse: {
+    yes: 'Sì, riusato',
+    no: 'No, fresco ogni volta',
+    ask: 'Chiedi quando serve',
+  },
+  isReused: 'Riusato: ogni rullino aggiunge tempo.',
+  isFresh: 'Fresco ogni volta: il tempo non cambia.',
+  change: 'Cambia',
 };
 
 export const journal = {
@@ -46,6 +62,10 @@ export const journal = {
   date: 'Data',
   rating: 'Valutazione',
   rated: 'Voto {{rating}} su 5',
+  search: 'Cerca pellicola, rivelatore o note',
+  noMatch: 'Nessuna voce per «{{query}}». Prova con meno parole.',
+  again: 'Ripeti',
+  asRun: 'Come è stato sviluppato',
 };
 
 export const settings = {

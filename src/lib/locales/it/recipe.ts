@@ -49,9 +49,9 @@ export const recipe = {
   agitation: {
     none: 'Nessuna agitazione',
     continuous: 'Agitazione continua',
-    opening: 'Agita per i primi {{initial}} s',
-    repeating: 'Agita {{duration}} s ogni {{every}} s',
-    both: 'Agita per i primi {{initial}} s, poi {{duration}} s ogni {{every}} s',
+    opening: 'Agita per i primi {{initial}} s',
+    repeating: 'Agita {{duration}} s ogni {{every}} s',
+    both: 'Agita per i primi {{initial}} s, poi {{duration}} s ogni {{every}} s',
   },
   advice: {
     freshStock: 'Il tempo vale per soluzione stock fresca, non diluita.',
@@ -65,12 +65,26 @@ export const recipe = {
     optionalStabiliser: 'Lo stabilizzatore è facoltativo.',
     blixTemperature: 'Tieni sbianca-fix e lavaggio tra {{blixMin}} e {{blixMax}}.',
     reuseAddsTime:
-      'Con il kit da un quarto di gallone, aggiungi il 2 % al tempo di sviluppo per ogni rullino già trattato.',
+      'Con il kit da un quarto di gallone, aggiungi il 2 % al tempo di sviluppo per ogni rullino già trattato.',
     holdTemperature:
       'Tieni il rivelatore a {{standard}} ± {{tolerance}}; il tempo non compensa uno scarto.',
     otherKits: 'I tempi di sbianca e fissaggio variano tra i kit: controlla il tuo.',
   },
   minConcentrate: 'Usa almeno {{amount}} di concentrato per rullino.',
+  ei: 'EI {{speed}}',
+  sumLine: '{{cause}}: {{from}} → {{to}}',
+  causes: {
+    override: 'Il tuo tempo',
+    reuse: 'Riuso',
+    temperature: 'Temperatura',
+    extended: 'Prolungato',
+  },
+  reuseValue: '+{{percent}} per rullino e litro',
+  table: 'Il tempo segue la tabella delle temperature di {{maker}} e, oltre, il fattore.',
+  tableWithAgitation:
+    'Tempo e agitazione seguono la tabella delle temperature di {{maker}}. Oltre, il tempo segue il fattore.',
+  otherSpeeds: 'Sviluppo ad altre sensibilità',
+  staysInBath: 'Resta nello stesso bagno',
 };
 
 export const recipeEditor = {
@@ -101,4 +115,17 @@ export const recipeEditor = {
   deleteStep: 'Elimina fase',
   addStep: 'Aggiungi fase',
   stepLimit: 'Una ricetta può avere fino a {{max}} fasi.',
+  staysHint: 'La tank non si svuota prima di questa fase.',
+  repeatTooLong: 'È più lungo di «Poi ogni». Sono invertiti?',
+  reuse: 'Tempo in più per il riuso (facoltativo)',
+  reuseHint: 'Per ogni rullino già sviluppato da un litro di un lotto riusato.',
+  loses: 'Salvando si perdono questi dati del produttore: {{list}}.',
+  losses: {
+    separator: ', ',
+    table: 'tabella delle temperature',
+    agitation: 'agitazione per temperatura',
+    speeds: 'altre sensibilità',
+    advice: 'consigli',
+    minConcentrate: 'minimo di concentrato',
+  },
 };

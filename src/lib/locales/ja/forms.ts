@@ -7,6 +7,7 @@ export const input = {
     blank: '温度を入力してください。',
     notANumber: '温度は{{example}}のように数字で入力してください。',
     outOfRange: '温度は{{min}}から{{max}}の範囲で入力してください。',
+    unlikely: '{{temperature}}で現像するフィルムはありません。正しい場合は単位も入力してください。',
   },
   volume: {
     blank: '液量を入力してください。',
@@ -18,6 +19,8 @@ export const input = {
     notWhole: '整数で、左の欄に分、右の欄に秒を入力してください。',
     secondsTooMany: '秒は59までです。',
     outOfRange: '工程の時間は0:01から99:59までです。',
+    tooLong:
+      '1工程は99:59までです。より長くするには、レシピに工程を追加して「同じ液のまま」をオンにします。',
   },
   wholeNumber: '{{min}}から{{max}}までの整数を入力してください。',
 };
@@ -44,4 +47,7 @@ export const form = {
   keepEditing: '編集を続ける',
   deleteTitle: '「{{name}}」を削除しますか？',
   deleteBody: 'この操作は元に戻せません。',
+  future: '未来の日付です。',
+  oneNumberEach: '各欄には数字を1つだけ、濃縮液、水の順に入力します。1+50なら1と50です。',
+  secondConcentrate: '2つ目の濃縮液',
 };

@@ -30,8 +30,23 @@ export const batches = {
   used: '{{used}}本',
   usedOf: '{{used}} / {{capacity}}本',
   exhausted: '疲労',
-  exhaustedWarning: 'この調合液は疲労しており、現像不足になるおそれがあります。',
-  overCapacity: 'この本数では処理可能本数を超えます。',
+  warnings: {
+    exhaustedDeveloper: 'この調合液は疲労しており、現像不足になるおそれがあります。',
+    exhausted: 'この調合液は疲労しており、十分に効かないおそれがあります。',
+    overCapacity: 'この本数では処理可能本数を超えます。',
+    overused:
+      '今回で1リットルあたり{{most}}本を超えます。時間を延ばしても補えないおそれがあります。',
+  },
+  reuseQuestion: 'この調合液は、ボトルに戻して繰り返し使う{{volume}}の使用液ですか？',
+  reused: 'ボトルに戻して再使用',
+  reuse: {
+    yes: 'はい、再使用',
+    no: 'いいえ、毎回新液',
+    ask: '必要なときに確認',
+  },
+  isReused: '再使用のため、1本ごとに時間を延ばします。',
+  isFresh: '毎回新液のため、時間は延ばしません。',
+  change: '変更',
 };
 
 export const journal = {
@@ -42,6 +57,10 @@ export const journal = {
   date: '日付',
   rating: '評価',
   rated: '評価 {{rating}} / 5',
+  search: 'フィルム、現像液、メモを検索',
+  noMatch: '「{{query}}」に一致する記録はありません。語句を減らしてみてください。',
+  again: 'もう一度',
+  asRun: '現像の内容',
 };
 
 export const settings = {

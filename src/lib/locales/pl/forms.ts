@@ -7,6 +7,8 @@ export const input = {
     blank: 'Wpisz temperaturę.',
     notANumber: 'Wpisz temperaturę jako liczbę, np. {{example}}.',
     outOfRange: 'Temperatura musi wynosić od {{min}} do {{max}}.',
+    unlikely:
+      'Żadnego filmu nie wywołuje się w {{temperature}}. Jeśli tak ma być, wpisz też jednostkę.',
   },
   volume: {
     blank: 'Wpisz objętość.',
@@ -18,6 +20,8 @@ export const input = {
     notWhole: 'Użyj liczb całkowitych: minuty w pierwszym polu, sekundy w drugim.',
     secondsTooMany: 'Sekund może być najwyżej 59.',
     outOfRange: 'Etap trwa od 0:01 do 99:59.',
+    tooLong:
+      'Etap trwa do 99:59. Aby wydłużyć, dodaj w recepturze etap i zaznacz „Zostaje w tej samej kąpieli”.',
   },
   wholeNumber: 'Wpisz liczbę całkowitą od {{min}} do {{max}}.',
 };
@@ -44,4 +48,8 @@ export const form = {
   keepEditing: 'Edytuj dalej',
   deleteTitle: 'Usunąć „{{name}}”?',
   deleteBody: 'Tego nie można cofnąć.',
+  future: 'Ten dzień jeszcze nie nadszedł.',
+  oneNumberEach:
+    'W każdym polu jedna liczba: części koncentratu, potem części wody. Dla 1+50 wpisz 1 i 50.',
+  secondConcentrate: 'Drugi koncentrat',
 };

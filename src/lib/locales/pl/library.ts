@@ -33,8 +33,23 @@ export const batches = {
   used: 'Filmy: {{used}}',
   usedOf: 'Filmy: {{used}} z {{capacity}}',
   exhausted: 'Wyczerpana',
-  exhaustedWarning: 'Ta partia jest wyczerpana i może działać za słabo.',
-  overCapacity: 'Te filmy przekroczą wydajność partii.',
+  warnings: {
+    exhaustedDeveloper: 'Ta partia jest wyczerpana i może wywoływać za słabo.',
+    exhausted: 'Ta partia jest wyczerpana i może już nie działać.',
+    overCapacity: 'Te filmy przekroczą wydajność partii.',
+    overused: 'Partia przekroczy {{most}} filmów na litr i dłuższy czas może tego nie wyrównać.',
+  },
+  reuseQuestion:
+    'Czy ta partia to {{volume}} roztworu roboczego, który zlewasz z powrotem i używasz ponownie?',
+  reused: 'Zlewana z powrotem i używana ponownie',
+  reuse: {
+    yes: 'Tak, wielokrotnie',
+    no: 'Nie, zawsze świeży',
+    ask: 'Zapytaj w razie potrzeby',
+  },
+  isReused: 'Używana ponownie: każdy film wydłuża czas.',
+  isFresh: 'Zawsze świeży roztwór: czas bez zmian.',
+  change: 'Zmień',
 };
 
 export const journal = {
@@ -45,6 +60,10 @@ export const journal = {
   date: 'Data',
   rating: 'Ocena',
   rated: 'Ocena {{rating}} z 5',
+  search: 'Szukaj filmu, wywoływacza, notatki',
+  noMatch: 'Brak wpisów dla „{{query}}”. Wpisz mniej słów.',
+  again: 'Powtórz',
+  asRun: 'Przebieg wywoływania',
 };
 
 export const settings = {

@@ -48,9 +48,9 @@ export const recipe = {
   agitation: {
     none: 'Bez mieszania',
     continuous: 'Mieszaj bez przerwy',
-    opening: 'Mieszaj przez pierwsze {{initial}} s',
-    repeating: 'Mieszaj {{duration}} s co {{every}} s',
-    both: 'Mieszaj przez pierwsze {{initial}} s, potem {{duration}} s co {{every}} s',
+    opening: 'Mieszaj przez pierwsze {{initial}} s',
+    repeating: 'Mieszaj {{duration}} s co {{every}} s',
+    both: 'Mieszaj przez pierwsze {{initial}} s, potem {{duration}} s co {{every}} s',
   },
   advice: {
     freshStock: 'Czas dotyczy świeżego, nierozcieńczonego roztworu podstawowego.',
@@ -63,12 +63,26 @@ export const recipe = {
     preSoak: 'Jeśli namaczasz film, rób to przez minutę i wylej wodę przed startem.',
     optionalStabiliser: 'Stabilizator można pominąć.',
     blixTemperature: 'Blix i płukanie utrzymuj między {{blixMin}} a {{blixMax}}.',
-    reuseAddsTime: 'W zestawie na kwartę wydłuż wywoływanie o 2 % za każdy wywołany już film.',
+    reuseAddsTime: 'W zestawie na kwartę wydłuż wywoływanie o 2 % za każdy wywołany już film.',
     holdTemperature:
       'Utrzymuj wywoływacz w {{standard}} ± {{tolerance}}; czas nie wyrówna różnicy.',
     otherKits: 'Czasy odbielania i utrwalania zależą od zestawu, więc sprawdź swój.',
   },
   minConcentrate: 'Użyj co najmniej {{amount}} koncentratu na film.',
+  ei: 'EI {{speed}}',
+  sumLine: '{{cause}}: {{from}} → {{to}}',
+  causes: {
+    override: 'Twój czas',
+    reuse: 'Ponowne użycie',
+    temperature: 'Temperatura',
+    extended: 'Wydłużono',
+  },
+  reuseValue: '+{{percent}} za film na litr',
+  table: 'Czas wynika z tabeli temperatur firmy {{maker}}, a poza nią ze współczynnika.',
+  tableWithAgitation:
+    'Czas i mieszanie wynikają z tabeli temperatur firmy {{maker}}. Poza nią czas ustala współczynnik.',
+  otherSpeeds: 'Wywoływacz przy innych czułościach',
+  staysInBath: 'Zostaje w tej samej kąpieli',
 };
 
 export const recipeEditor = {
@@ -99,4 +113,17 @@ export const recipeEditor = {
   deleteStep: 'Usuń etap',
   addStep: 'Dodaj etap',
   stepLimit: 'Receptura może mieć do {{max}} etapów.',
+  staysHint: 'Przed tym etapem nie opróżnia się koreksu.',
+  repeatTooLong: 'To dłużej niż „Potem co”. Czy pola są zamienione?',
+  reuse: 'Dodatek za ponowne użycie (opcjonalnie)',
+  reuseHint: 'Za każdy film wywołany w litrze ponownie używanej partii.',
+  loses: 'Zapis usunie dane producenta: {{list}}.',
+  losses: {
+    separator: ', ',
+    table: 'tabela temperatur',
+    agitation: 'mieszanie wg temperatury',
+    speeds: 'inne czułości',
+    advice: 'wskazówki',
+    minConcentrate: 'minimum koncentratu',
+  },
 };

@@ -7,6 +7,8 @@ export const input = {
     blank: 'Digite a temperatura.',
     notANumber: 'Digite a temperatura como número, por exemplo {{example}}.',
     outOfRange: 'A temperatura deve ficar entre {{min}} e {{max}}.',
+    unlikely:
+      'Nenhum filme é revelado a {{temperature}}. Se for isso mesmo, digite também a unidade.',
   },
   volume: {
     blank: 'Digite o volume.',
@@ -18,6 +20,8 @@ export const input = {
     notWhole: 'Use números inteiros: minutos no primeiro campo e segundos no segundo.',
     secondsTooMany: 'Os segundos vão até 59.',
     outOfRange: 'Uma etapa dura de 0:01 a 99:59.',
+    tooLong:
+      'Uma etapa dura até 99:59. Para mais, adicione uma etapa à receita e marque “Fica no mesmo banho”.',
   },
   wholeNumber: 'Digite um número inteiro de {{min}} a {{max}}.',
 };
@@ -44,4 +48,8 @@ export const form = {
   keepEditing: 'Continuar editando',
   deleteTitle: 'Excluir “{{name}}”?',
   deleteBody: 'Não é possível desfazer.',
+  future: 'Esse dia ainda não chegou.',
+  oneNumberEach:
+    'Cada campo leva um número: partes de concentrado e partes de água. Para 1+50, digite 1 e 50.',
+  secondConcentrate: 'Segundo concentrado',
 };

@@ -32,8 +32,23 @@ export const batches = {
   used: 'Rolos: {{used}}',
   usedOf: 'Rolos: {{used}} de {{capacity}}',
   exhausted: 'Esgotado',
-  exhaustedWarning: 'Este lote está esgotado e pode revelar pouco.',
-  overCapacity: 'Estes rolos passam da capacidade do lote.',
+  warnings: {
+    exhaustedDeveloper: 'Este lote está esgotado e pode revelar pouco.',
+    exhausted: 'Este lote está esgotado e pode não agir mais.',
+    overCapacity: 'Com estes rolos, o lote passa da capacidade.',
+    overused: 'Assim o lote passa de {{most}} rolos por litro, e mais tempo pode não compensar.',
+  },
+  reuseQuestion:
+    'Este lote são {{volume}} de solução de trabalho que você devolve ao frasco e reutiliza?',
+  reused: 'Devolvido ao frasco e reutilizado',
+  reuse: {
+    yes: 'Sim, reutilizado',
+    no: 'Não, novo a cada vez',
+    ask: 'Perguntar se preciso',
+  },
+  isReused: 'Reutilizado: cada rolo aumenta o tempo.',
+  isFresh: 'Novo a cada vez: o tempo não muda.',
+  change: 'Alterar',
 };
 
 export const journal = {
@@ -44,6 +59,10 @@ export const journal = {
   date: 'Data',
   rating: 'Avaliação',
   rated: 'Nota {{rating}} de 5',
+  search: 'Buscar filme, revelador ou notas',
+  noMatch: 'Nenhum registro para “{{query}}”. Tente menos palavras.',
+  again: 'Repetir',
+  asRun: 'Como foi revelado',
 };
 
 export const settings = {

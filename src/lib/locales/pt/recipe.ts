@@ -49,9 +49,9 @@ export const recipe = {
   agitation: {
     none: 'Sem agitação',
     continuous: 'Agitação contínua',
-    opening: 'Agite nos primeiros {{initial}} s',
-    repeating: 'Agite {{duration}} s a cada {{every}} s',
-    both: 'Agite nos primeiros {{initial}} s, depois {{duration}} s a cada {{every}} s',
+    opening: 'Agite nos primeiros {{initial}} s',
+    repeating: 'Agite {{duration}} s a cada {{every}} s',
+    both: 'Agite nos primeiros {{initial}} s, depois {{duration}} s a cada {{every}} s',
   },
   advice: {
     freshStock: 'O tempo vale para solução estoque nova, sem diluir.',
@@ -64,12 +64,26 @@ export const recipe = {
     optionalStabiliser: 'O estabilizador é opcional.',
     blixTemperature: 'Mantenha o blix e a lavagem entre {{blixMin}} e {{blixMax}}.',
     reuseAddsTime:
-      'Com o kit de um quarto de galão, some 2 % ao tempo do revelador por rolo já processado.',
+      'Com o kit de um quarto de galão, some 2 % ao tempo do revelador por rolo já processado.',
     holdTemperature:
       'Mantenha o revelador a {{standard}} ± {{tolerance}}; o tempo não compensa a diferença.',
     otherKits: 'Os tempos de branqueador e fixador variam entre kits; confira o seu.',
   },
   minConcentrate: 'Use pelo menos {{amount}} de concentrado por rolo.',
+  ei: 'EI {{speed}}',
+  sumLine: '{{cause}}: {{from}} → {{to}}',
+  causes: {
+    override: 'Seu tempo',
+    reuse: 'Reuso',
+    temperature: 'Temperatura',
+    extended: 'Prolongado',
+  },
+  reuseValue: '+{{percent}} por rolo e litro',
+  table: 'O tempo segue a tabela de temperaturas da {{maker}} e, fora dela, o fator.',
+  tableWithAgitation:
+    'Tempo e agitação seguem a tabela de temperaturas da {{maker}}. Fora dela, o fator define o tempo.',
+  otherSpeeds: 'Revelador em outras sensibilidades',
+  staysInBath: 'Fica no mesmo banho',
 };
 
 export const recipeEditor = {
@@ -100,4 +114,17 @@ export const recipeEditor = {
   deleteStep: 'Excluir etapa',
   addStep: 'Adicionar etapa',
   stepLimit: 'Uma receita pode ter até {{max}} etapas.',
+  staysHint: 'O tanque não é esvaziado antes desta etapa.',
+  repeatTooLong: 'É mais longo que “Depois a cada”. Estão trocados?',
+  reuse: 'Tempo extra por reuso (opcional)',
+  reuseHint: 'Para cada rolo já revelado por um litro de um lote reutilizado.',
+  loses: 'Ao salvar, saem estes dados do fabricante: {{list}}.',
+  losses: {
+    separator: ', ',
+    table: 'tabela de temperaturas',
+    agitation: 'agitação por temperatura',
+    speeds: 'outras sensibilidades',
+    advice: 'dicas',
+    minConcentrate: 'mínimo de concentrado',
+  },
 };

@@ -7,6 +7,7 @@ export const input = {
     blank: '请输入温度。',
     notANumber: '请用数字输入温度，例如 {{example}}。',
     outOfRange: '温度须在 {{min}} 至 {{max}} 之间。',
+    unlikely: '没有胶片在 {{temperature}} 下冲洗。如果确实如此，请一并输入单位。',
   },
   volume: {
     blank: '请输入容量。',
@@ -18,6 +19,7 @@ export const input = {
     notWhole: '请用整数：第一格填分钟，第二格填秒。',
     secondsTooMany: '秒数最大为 59。',
     outOfRange: '每个步骤的时长为 0:01 至 99:59。',
+    tooLong: '每个步骤最长 99:59。如需更久，请在配方中添加步骤并标记“留在同一药液中”。',
   },
   wholeNumber: '请输入 {{min}} 至 {{max}} 的整数。',
 };
@@ -44,4 +46,7 @@ export const form = {
   keepEditing: '继续编辑',
   deleteTitle: '删除“{{name}}”？',
   deleteBody: '此操作无法撤销。',
+  future: '这是未来的日期。',
+  oneNumberEach: '每格只填一个数：先填浓缩液份数，再填水的份数。1+50 请填 1 和 50。',
+  secondConcentrate: '第二种浓缩液',
 };

@@ -30,8 +30,22 @@ export const batches = {
   used: '{{used}} 卷',
   usedOf: '{{used}} / {{capacity}} 卷',
   exhausted: '已耗尽',
-  exhaustedWarning: '此批次已耗尽，可能显影不足。',
-  overCapacity: '这些胶卷会超出此批次的可冲卷数。',
+  warnings: {
+    exhaustedDeveloper: '此批次已耗尽，可能显影不足。',
+    exhausted: '此批次已耗尽，可能已失效。',
+    overCapacity: '这些胶卷会超出此批次的可冲卷数。',
+    overused: '本次冲洗后将超过每升 {{most}} 卷，延长时间也未必能弥补。',
+  },
+  reuseQuestion: '此批次是倒回瓶中反复使用的 {{volume}} 工作液吗？',
+  reused: '倒回并重复使用',
+  reuse: {
+    yes: '是，重复使用',
+    no: '否，每次用新液',
+    ask: '需要时询问',
+  },
+  isReused: '重复使用，每冲一卷都会延长时间。',
+  isFresh: '每次用新液，不延长时间。',
+  change: '更改',
 };
 
 export const journal = {
@@ -42,6 +56,10 @@ export const journal = {
   date: '日期',
   rating: '评分',
   rated: '评分 {{rating}} / 5',
+  search: '搜索胶片、显影液或备注',
+  noMatch: '没有与“{{query}}”匹配的记录。请减少关键词。',
+  again: '再冲一次',
+  asRun: '冲洗详情',
 };
 
 export const settings = {

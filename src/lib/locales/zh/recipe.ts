@@ -48,9 +48,9 @@ export const recipe = {
   agitation: {
     none: '不搅动',
     continuous: '持续搅动',
-    opening: '开始时搅动 {{initial}} 秒',
-    repeating: '每 {{every}} 秒搅动 {{duration}} 秒',
-    both: '开始时搅动 {{initial}} 秒，之后每 {{every}} 秒搅动 {{duration}} 秒',
+    opening: '开始时搅动 {{initial}} 秒',
+    repeating: '每 {{every}} 秒搅动 {{duration}} 秒',
+    both: '开始时搅动 {{initial}} 秒，之后每 {{every}} 秒搅动 {{duration}} 秒',
   },
   advice: {
     freshStock: '此时间适用于未稀释的新鲜原液。',
@@ -67,6 +67,19 @@ export const recipe = {
     otherKits: '漂白和定影时间因套药而异，请核对说明。',
   },
   minConcentrate: '每卷至少使用 {{amount}} 浓缩液。',
+  ei: 'EI {{speed}}',
+  sumLine: '{{cause}}：{{from}} → {{to}}',
+  causes: {
+    override: '自定时间',
+    reuse: '重复使用',
+    temperature: '温度',
+    extended: '延长',
+  },
+  reuseValue: '每升每卷 +{{percent}}',
+  table: '时间依据 {{maker}} 的温度表，超出范围则使用系数。',
+  tableWithAgitation: '时间和搅动依据 {{maker}} 的温度表。超出范围则由系数决定时间。',
+  otherSpeeds: '其他感光度的显影时间',
+  staysInBath: '留在同一药液中',
 };
 
 export const recipeEditor = {
@@ -97,4 +110,17 @@ export const recipeEditor = {
   deleteStep: '删除步骤',
   addStep: '添加步骤',
   stepLimit: '一个配方最多 {{max}} 个步骤。',
+  staysHint: '此步骤前不倒出药液。',
+  repeatTooLong: '这比“之后每隔”还长。是否填反了？',
+  reuse: '重复使用的加时（选填）',
+  reuseHint: '按重复使用的批次每升已冲的每一卷计算。',
+  loses: '保存后将不再使用厂家的{{list}}。',
+  losses: {
+    separator: '、',
+    table: '温度表',
+    agitation: '按温度的搅动',
+    speeds: '其他感光度',
+    advice: '建议',
+    minConcentrate: '浓缩液最低用量',
+  },
 };
