@@ -33,7 +33,7 @@ export const photo = (index: number): Photo => ({
   deletedAt: null,
 });
 
-export const entry = (id: string, film = id) => ({ ...newEntry(id, NOW, []), film });
+export const entry = (id: string, film = id) => ({ ...newEntry(id, NOW), film });
 
 /** One of each kind of record for each name. */
 export async function appWith(names: string[], picture = Uint8Array.of(1, 2, 3)) {

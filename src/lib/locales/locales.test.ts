@@ -45,9 +45,9 @@ test('Polish counts films in three ways', () => {
 });
 
 test.each([
-  ['en', '20.5 °C', 'Jan 6, 2027'],
-  ['de', '20,5 °C', '6. Jan. 2027'],
-  ['ja', '20.5 °C', '2027/01/06'],
+  ['en', '20.5\u00a0°C', 'Jan 6, 2027'],
+  ['de', '20,5\u00a0°C', '6. Jan. 2027'],
+  ['ja', '20.5\u00a0°C', '2027/01/06'],
 ] as const)('%s has its own decimals and dates', (language, temperature, date) => {
   const format = createFormat({
     language,
