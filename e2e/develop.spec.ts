@@ -19,6 +19,8 @@ test('search finds film and developer however they are spelt', async ({ app }) =
   await expect(app.get('recipe-builtin')).toHaveText([/Tri-X 400/]);
   await app.get('recipe-search').fill('ddx hp5');
   await expect(app.get('recipe-builtin')).toHaveText([/HP5 Plus.*DD-X/]);
+  await app.get('recipe-search').fill('hp5 1600');
+  await expect(app.get('recipe-builtin')).toHaveText([/ID-11.*EI\s400/, /DD-X.*EI\s400/]);
   await app.get('recipe-search').fill('<b>none</b>');
   await expect(app.text('No recipe matches “<b>none</b>”')).toBeVisible();
 });
@@ -26,7 +28,16 @@ test('search finds film and developer however they are spelt', async ({ app }) =
 test('a recipe shows its figures, advice and source, and its copy is kept', async ({ app }) => {
   await app.openRecipe('T-Max 100');
   await expect(app.get('recipe-step-time')).toHaveText(['6:00', '0:30', '5:00', '20:00', '0:30']);
-  for (const text of [/^100$/, /^1\+31$/, /^20 °C$/, '1.093 per °C', '6.25 ml', 'Kodak F-4016']) {
+  for (const text of [
+    /^100$/,
+    /^1\+31$/,
+    /^20 °C$/,
+    '1.093 per °C',
+    '6.25 ml',
+    'Kodak F-4016',
+    'Kodak’s temperature table',
+    '11:30',
+  ]) {
     await expect(app.text(text)).toBeVisible();
   }
   await expect(app.get('recipe-edit')).toHaveCount(0);
