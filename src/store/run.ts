@@ -42,8 +42,7 @@ export function createRunSlice({ set, get }: SliceContext, timer: Timer): RunSli
     setTimerOpen: (timerOpen) => set({ timerOpen }),
     catchUp: () => get().run && timer.tick(),
     async beginRun(plan) {
-      await timer.begin(plan);
-      await remember(plan);
+      await Promise.all([timer.begin(plan), remember(plan)]);
     },
     command: (command) => timer.command(command),
     closeRun: timer.close,
