@@ -229,6 +229,10 @@ test('the first screen is temperature, time and mix', async ({ app, page }) => {
   for (const testID of ['setup-temperature', 'setup-speed-400', 'setup-water']) {
     await expect(app.get(testID)).toBeInViewport({ ratio: 1 });
   }
+  await app.tap('nav-back', 'nav-back');
+  await page.setViewportSize(SMALL_PHONE);
+  await app.openSetup('HP5');
+  await expect(app.get('setup-volume')).toBeInViewport({ ratio: 0.9 });
 });
 
 test('all 500 steps of a recipe arrive by themselves', async ({ app, page }) => {

@@ -40,7 +40,7 @@ interface Props<Text extends FieldValues, Value> {
   readonly deletion: Deletion | false;
   /** A way on to another screen, in the header. It saves any changes first. */
   readonly onward?: { readonly label: string; readonly go: () => void; readonly testID: string };
-  /** Stays in view above Save. */
+  /** Stays in view above Save, while nothing is wrong. */
   readonly note?: ReactNode;
   readonly children: ReactNode;
 }
@@ -85,8 +85,11 @@ export function FormPage<Text extends FieldValues, Value>(props: Props<Text, Val
       action={onward && <Button label={onward.label} onPress={goOn} testID={onward.testID} />}
       footer={
         <>
-          {props.note}
-          <FieldError>{Object.keys(errors).length > 0 ? t('form.invalid') : undefined}</FieldError>
+          {Object.keys(errors).length > 0 ? (
+            <FieldError>{t('form.invalid')}</FieldError>
+          ) : (
+            props.note
+          )}
           <Button kind="primary" label={t('common.save')} onPress={save} testID="form-save" />
         </>
       }

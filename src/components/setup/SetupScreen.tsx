@@ -10,6 +10,7 @@ import { Page } from '../app/Page';
 import { useApp, useFormat } from '../app/storeHooks';
 import { RecipeGone } from '../develop/RecipeGone';
 import { useRecipe } from '../develop/recipeHooks';
+import { space } from '../theme/metrics';
 import { Column } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { Scroll } from '../ui/Scroll';
@@ -52,8 +53,8 @@ function Setup({ recipe, earlier }: { recipe: Recipe; earlier?: JournalEntry }):
       title={t('setup.title')}
       footer={<StartButton {...section} showObstacle={() => scroller.current?.revealFirst()} />}
     >
-      <Scroll padded scroller={scroller}>
-        <Column gap="md">
+      <Scroll padded scroller={scroller} contentContainerStyle={{ paddingTop: 0, gap: space.lg }}>
+        <Column>
           <Column style={{ gap: 0 }}>
             <Text variant="heading">{recipe.film}</Text>
             <Text tone="muted">
@@ -61,8 +62,8 @@ function Setup({ recipe, earlier }: { recipe: Recipe; earlier?: JournalEntry }):
             </Text>
           </Column>
           {speed !== null && <Notice kind="warning">{t('setup.speedGone', { speed })}</Notice>}
-          <TemperatureSection {...section} />
           <SpeedChoice {...section} />
+          <TemperatureSection {...section} />
         </Column>
         <MixSection {...section} />
         <BatchSection {...section} />

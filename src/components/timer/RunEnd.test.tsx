@@ -1,8 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { launchApp, plan, settled } from '../../../test/fixtures';
 import { opened } from '../../../test/library';
 import { press, renderApp } from '../../../test/renderApp';
+
+/** The tab bar finishes its first render on a timeout. */
+const tabsDrawn = () => act(() => new Promise((resolve) => setTimeout(resolve, 100)));
 
 async function finished(safelight = false) {
   const app = await launchApp();
@@ -16,6 +19,7 @@ async function finished(safelight = false) {
 test('“Add to journal” stores the entry before anything is typed in it', async () => {
   const app = await finished();
   await press('timer-journal');
+  await tabsDrawn();
   expect(screen.getByDisplayValue('Test film')).toBeVisible();
   const { run, library } = (await opened(app.relaunch())).state();
   expect([run, library.journal.length]).toEqual([null, 1]);

@@ -6,6 +6,7 @@ import {
   useState,
   type ReactElement,
   type Ref,
+  type RefObject,
 } from 'react';
 import {
   Platform,
@@ -55,7 +56,7 @@ export function Scroll(props: Props): ReactElement {
   const awaited = useRef<number | null>(null);
 
   const scroller = useMemo((): Scroller => {
-    const marked = new Set<View>();
+    const marked = new Set<RefObject<View | null>>();
     const boxOf = (view?: Pick<View, 'getBoundingClientRect'> | null): DOMRect | undefined =>
       view?.getBoundingClientRect?.();
     const measure = (): (DOMRect | undefined)[] =>
@@ -68,7 +69,7 @@ export function Scroll(props: Props): ReactElement {
       revealFirst() {
         const [frame, all] = measure();
         const [first] = [...marked]
-          .flatMap((view) => boxOf(view) ?? [])
+          .flatMap((view) => boxOf(view.current) ?? [])
           .sort((a, b) => a.top - b.top);
         if (!frame || !all || !first) return;
         const above = Math.max(0, Math.min(ABOVE_MARK, frame.height - first.height));

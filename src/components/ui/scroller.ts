@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 /** What the content of a `Scroll` may ask of it. */
 export interface Scroller {
   /** Lists a view that needs the user's attention, until the returned function is called. */
-  mark(view: View): () => void;
+  mark(view: RefObject<View | null>): () => void;
   /** Brings the highest marked view into sight, with the field above it. */
   revealFirst(): void;
   /** Scrolls until the view is at this height in the window, making room at an end if it must. */
@@ -13,10 +13,12 @@ export interface Scroller {
 
 export const ScrollerContext = createContext<Scroller | null>(null);
 
-/** A ref for a view that `revealFirst` should find. */
-export function useMark(): (view: View | null) => (() => void) | undefined {
+/** A ref for a view that `revealFirst` should find for as long as it is shown. */
+export function useMark(): RefObject<View | null> {
   const scroller = use(ScrollerContext);
-  return (view) => (view ? scroller?.mark(view) : undefined);
+  const ref = useRef<View>(null);
+  useLayoutEffect(() => scroller?.mark(ref), [scroller]);
+  return ref;
 }
 
 /** Call `hold` before a change that moves the view, and the page scrolls so that it stays put. */

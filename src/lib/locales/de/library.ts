@@ -60,7 +60,7 @@ export const journal = {
   rated: 'Bewertung {{rating}} von 5',
   search: 'Film, Entwickler oder Notiz suchen',
   noMatch: 'Kein Eintrag passt zu „{{query}}“. Versuche weniger Wörter.',
-  again: 'Wiederholen',
+  again: 'Erneut',
   asRun: 'So wurde entwickelt',
 };
 

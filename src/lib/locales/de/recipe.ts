@@ -117,7 +117,7 @@ export const recipeEditor = {
   repeatTooLong: 'Das ist länger als „Dann alle“. Sind beide vertauscht?',
   reuse: 'Zuschlag bei Wiederverwendung (optional)',
   reuseHint: 'Je Film, den ein Liter eines wiederverwendeten Ansatzes entwickelt hat.',
-  loses: 'Beim Speichern entfallen diese Herstellerangaben: {{list}}.',
+  loses: 'Speichern verwirft vom Hersteller: {{list}}.',
   losses: {
     separator: ', ',
     table: 'Temperaturtabelle',
