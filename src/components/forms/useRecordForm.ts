@@ -32,7 +32,7 @@ export function useRecordForm<Text extends FieldValues, Value>(
   const { isSubmitted } = form.formState;
   useEffect(() => {
     if (!isSubmitted) return undefined;
-    return form.watch(() => void form.trigger()).unsubscribe;
+    return form.subscribe({ formState: { values: true }, callback: () => void form.trigger() });
   }, [form, isSubmitted]);
   return form;
 }
