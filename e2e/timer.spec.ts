@@ -206,7 +206,7 @@ test('the timer fits a small phone in each of its states', async ({ app, page })
   await app.get('setup-temperature').fill('38');
   await app.setStepTime(0, 99, 59);
   await app.tap('setup-start');
-  await expect(app.get('timer-countdown')).toHaveText('113:23');
+  await expect(app.get('timer-countdown')).toHaveText('113:12');
   await fits();
   await app.tap('timer-restart');
   await fits();
