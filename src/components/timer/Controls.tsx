@@ -37,7 +37,7 @@ const Control = memo(function Control({ name, narrow, ...button }: ControlProps)
 });
 
 /** The prompt and the buttons. No button ever moves, so each can be found in the dark. */
-export const Controls = memo(function Controls({ run }: { readonly run: Run }): ReactElement {
+export function Controls({ run }: { readonly run: Run }): ReactElement {
   const { t } = useTranslation();
   const canUndo = useCanUndo();
   const { state, stepIndex } = run.position;
@@ -88,7 +88,7 @@ export const Controls = memo(function Controls({ run }: { readonly run: Run }): 
       </Row>
     </Column>
   );
-});
+}
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

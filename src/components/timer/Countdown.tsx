@@ -1,24 +1,22 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CircularProgress } from 'react-native-circular-progress';
 
 import { formatCountdown } from '../../lib/format';
 import { countdown } from '../../lib/timer/describe';
+import { isPouring } from '../../lib/timer/position';
 import { useRun } from '../app/storeHooks';
 import { digitsWidth } from '../theme/fonts';
 import { useTheme } from '../theme/ThemeContext';
 import { Text } from '../ui/Text';
+import { useAfterTurn } from './useAfterTurn';
 
 export const DIGITS_LINE_HEIGHT = 1.1;
 
 /** The digits, as large as fits in the box. Time that is no step's own is in the accent colour. */
-export function Digits(box: {
-  width: number;
-  height: number;
-  pouring: boolean;
-}): ReactElement | null {
+export function Digits(box: { width: number; height: number }): ReactElement | null {
   const { t } = useTranslation();
-  const left = useRun(countdown);
+  const left = useRun((run, now) => ({ ...countdown(run, now), pouring: isPouring(run.position) }));
   if (!left) return null;
   const text = formatCountdown(left);
   const ems = (text.length - 1) * digitsWidth.digit + digitsWidth.colon;
@@ -32,7 +30,7 @@ export function Digits(box: {
         seconds: left.sec % 60,
       })}
       variant="display"
-      tone={left.overtime || box.pouring ? 'accent' : 'text'}
+      tone={left.overtime || left.pouring ? 'accent' : 'text'}
       allowFontScaling={false}
       testID="timer-countdown"
       style={{
@@ -46,10 +44,17 @@ export function Digits(box: {
   );
 }
 
-/** What is left of the step. It breaks into dashes while paused, which shows without colour. */
-export function Ring({ size, paused }: { size: number; paused: boolean }): ReactElement {
+interface RingProps {
+  readonly size: number;
+  readonly paused: boolean;
+}
+
+const Arc = memo(function Arc({
+  size,
+  paused,
+  share,
+}: RingProps & { share: number }): ReactElement {
   const { colours, safelight } = useTheme();
-  const share = useRun((run, now) => countdown(run, now).share) ?? 0;
   return (
     <CircularProgress
       size={size}
@@ -62,4 +67,10 @@ export function Ring({ size, paused }: { size: number; paused: boolean }): React
       dashedTint={{ width: paused ? 6 : 0, gap: paused ? 10 : 0 }}
     />
   );
+});
+
+/** What is left of the step. It breaks into dashes while paused, which shows without colour. */
+export function Ring(props: RingProps): ReactElement {
+  const share = useAfterTurn(useRun((run, now) => countdown(run, now).share));
+  return <Arc {...props} share={share ?? 0} />;
 }

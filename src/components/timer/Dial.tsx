@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDuration } from '../../lib/format';
 import type { Run } from '../../lib/schema/run';
 import { isPouring, stepAt } from '../../lib/timer/position';
+import { useRun } from '../app/storeHooks';
 import { Text } from '../ui/Text';
 import { useRoom } from '../ui/useRoom';
 import { Digits, DIGITS_LINE_HEIGHT, Ring } from './Countdown';
@@ -17,6 +18,15 @@ const NAME_HEIGHT = 26;
 const NEXT_HEIGHT = 20;
 const LEAST_HEIGHT = NAME_HEIGHT + SMALLEST_DIGITS * DIGITS_LINE_HEIGHT;
 
+function StepName(props: ComponentProps<typeof Text>): ReactElement {
+  const name = useRun((run) => stepAt(run, run.position.stepIndex).name);
+  return (
+    <Text live centred role="heading" testID="timer-step" {...props}>
+      {name}
+    </Text>
+  );
+}
+
 /** This step, its countdown and the next step, filling whatever room the screen leaves. */
 export function Dial({ run }: { readonly run: Run }): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +35,7 @@ export function Dial({ run }: { readonly run: Run }): ReactElement {
   const ringed = size >= SMALLEST_RING;
   const { stepIndex, state } = run.position;
   const next = run.stepsSnapshot[stepIndex + 1];
-  const { name, durationSec } = stepAt(run, stepIndex);
+  const { durationSec } = stepAt(run, stepIndex);
   const pouring = isPouring(run.position);
   const ahead = next ? t('timer.next', { step: next.name }) : t('timer.lastStep');
   const words = ringed ? { width: size * 0.68 } : undefined;
@@ -49,18 +59,12 @@ export function Dial({ run }: { readonly run: Run }): ReactElement {
         </View>
       )}
       <View style={styles.layer}>
-        <Text
-          live
-          centred
-          role="heading"
+        <StepName
           variant={roomy ? 'title' : ringed && size < 210 ? 'strong' : 'heading'}
           numberOfLines={ringed ? 2 : 1}
-          testID="timer-step"
           style={words}
-        >
-          {name}
-        </Text>
-        <Digits {...digits} pouring={pouring} />
+        />
+        <Digits {...digits} />
         {!squeezed && (
           <Text
             centred

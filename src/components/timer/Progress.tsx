@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +10,7 @@ import { Row } from '../ui/layout';
 import { Text } from '../ui/Text';
 
 /** Where the run stands as a whole. */
-export const Progress = memo(function Progress({ run }: { readonly run: Run }): ReactElement {
+export function Progress({ run }: { readonly run: Run }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const end = finishesAt(run);
@@ -32,6 +32,6 @@ export const Progress = memo(function Progress({ run }: { readonly run: Run }): 
       </Text>
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({ row: { justifyContent: 'space-between' } });

@@ -1,7 +1,7 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Pause from 'lucide-react-native/icons/pause';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,7 @@ import type { ColourName } from '../theme/palettes';
 import { useTheme } from '../theme/ThemeContext';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useAfterTurn } from './useAfterTurn';
 
 const icons = {
   agitate: ArrowDownUp,
@@ -31,7 +32,7 @@ const handles: Partial<Record<Prompt['kind'], string>> = {
 };
 
 function Seconds({ tone }: { readonly tone: ColourName }): ReactElement | null {
-  const sec = useRun((run, now) => prompt(run, now).sec) ?? null;
+  const sec = useAfterTurn(useRun((run, now) => prompt(run, now).sec)) ?? null;
   return sec === null ? null : (
     <Text variant="figure" tone={tone} testID="timer-agitation-time">
       {formatDuration(sec)}
@@ -39,23 +40,20 @@ function Seconds({ tone }: { readonly tone: ColourName }): ReactElement | null {
   );
 }
 
-/** What to do now. Agitating is a heavy frame, and so can be told by shape alone. */
-export function PromptBand({ narrow }: { readonly narrow: boolean }): ReactElement {
+interface BandProps {
+  readonly asked: Prompt['kind'];
+  readonly changing: boolean;
+  /** The step that is being poured, if one is. */
+  readonly step: string | null;
+  readonly narrow: boolean;
+}
+
+const Band = memo(function Band({ asked, changing, step, narrow }: BandProps): ReactElement {
   const { t } = useTranslation();
   const { colours } = useTheme();
-  const {
-    kind: asked,
-    changing,
-    step,
-  } = useRun((run, now) => ({
-    kind: prompt(run, now).kind,
-    changing: isChangingBath(run, now),
-    step: isPouring(run.position) ? stepAt(run, run.position.stepIndex).name : '',
-  })) ?? { kind: 'stand' as const };
   // With nothing else to ask for, the change of bath takes the whole band.
   const kind = changing && asked === 'stand' ? 'change' : asked;
   const twoLines = changing && kind !== 'change';
-  const inPour = !!step;
   const agitating = kind === 'agitate';
   const pouring = kind === 'drain' || kind === 'change' || kind === 'pour';
   const quietTone = pouring ? 'accent' : kind === 'stand' ? 'muted' : 'text';
@@ -65,7 +63,7 @@ export function PromptBand({ narrow }: { readonly narrow: boolean }): ReactEleme
   return (
     <View
       accessible
-      testID={handles[kind] ?? (inPour ? 'timer-pour' : undefined)}
+      testID={handles[kind] ?? (step === null ? undefined : 'timer-pour')}
       style={[
         styles.band,
         agitating && [
@@ -103,6 +101,18 @@ export function PromptBand({ narrow }: { readonly narrow: boolean }): ReactEleme
       <Seconds tone={tone} />
     </View>
   );
+});
+
+/** What to do now. Agitating is a heavy frame, and so can be told by shape alone. */
+export function PromptBand({ narrow }: { readonly narrow: boolean }): ReactElement | null {
+  const band = useAfterTurn(
+    useRun((run, now) => ({
+      asked: prompt(run, now).kind,
+      changing: isChangingBath(run, now),
+      step: isPouring(run.position) ? stepAt(run, run.position.stepIndex).name : null,
+    })),
+  );
+  return band ? <Band {...band} narrow={narrow} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,16 +18,14 @@ import { Messages, useCrowded } from './Messages';
 import { Progress } from './Progress';
 import { RunEnd } from './RunEnd';
 import { TopBar } from './TopBar';
+import { useAfterTurn } from './useAfterTurn';
 import { useLightUp } from './useLightUp';
 import { useSafelightNote } from './useSafelightNote';
 import { useTurnGuard } from './useTurnGuard';
 
-function RunView({ run }: { readonly run: Run }): ReactElement {
+const RunView = memo(function RunView({ run }: { readonly run: Run }): ReactElement {
   const { position } = run;
   const crowded = useCrowded();
-  // When the clock changes the step, its name and digits are drawn first and the rest follows.
-  const deferred = useDeferredValue(run);
-  const settled = deferred.turnedAt === run.turnedAt || run.turnedAt === null ? run : deferred;
   return (
     <ControlsLocked value={run.touchLocked}>
       <TopBar active={isActive(run)} safelight={run.safelight} locked={run.touchLocked} />
@@ -37,18 +35,18 @@ function RunView({ run }: { readonly run: Run }): ReactElement {
           <RunEnd run={run} endedAt={position.endedAt} />
         ) : (
           <>
-            {!crowded && <Progress run={settled} />}
+            {!crowded && <Progress run={run} />}
             <Dial run={run} />
-            <Controls run={settled} />
+            <Controls run={run} />
           </>
         )}
       </Column>
     </ControlsLocked>
   );
-}
+});
 
 function CurrentRun(): ReactElement | null {
-  const run = useApp((state) => state.run);
+  const run = useAfterTurn(useApp((state) => state.run));
   return run && <RunView run={run} />;
 }
 
