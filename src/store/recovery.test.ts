@@ -65,6 +65,16 @@ describe('a key-value store', () => {
   });
 });
 
+test('a library of 600 entries comes back whole from the spare copy', async () => {
+  const app = await opened();
+  await Promise.all(
+    Array.from({ length: 600 }, (_, index) => app.state().save('journal', entry(`${index}`))),
+  );
+  await settled();
+  app.device.storage.data.clear();
+  expect(films(await opened(app.relaunch()))).toEqual(films(app));
+});
+
 test('a start with no screen counts a run into a damaged batch', async () => {
   const app = await appWith(['one']);
   await app.state().beginRun(plan({ batchId: '0one' }));

@@ -13,15 +13,28 @@ import { useApp, useFormat } from '../app/storeHooks';
 import { ListRow } from '../ui/ListRow';
 import { SearchInput } from '../ui/SearchInput';
 
+function remembering<Item extends object>(make: (item: Item) => string): (item: Item) => string {
+  const made = new WeakMap<Item, string>();
+  return (item) => {
+    if (!made.has(item)) made.set(item, make(item));
+    return made.get(item) ?? '';
+  };
+}
+
 /** The entries that match, newest first. Keys are made only once someone searches. */
 function useEntries(query: string): readonly JournalEntry[] {
   const format = useFormat();
   const { journal } = useApp((state) => state.library);
   const searching = query !== '';
   const entries = useMemo(() => sortedBy(journal, ({ date }) => date).reverse(), [journal]);
+  // Kept by entry, so that saving one does not make them all again.
+  const keyOf = useMemo(
+    () => remembering((entry: JournalEntry) => entryKey(entry, format)),
+    [format],
+  );
   const items = useMemo(
-    () => (searching ? entries.map((entry) => ({ entry, key: entryKey(entry, format) })) : null),
-    [entries, format, searching],
+    () => (searching ? entries.map((entry) => ({ entry, key: keyOf(entry) })) : null),
+    [entries, keyOf, searching],
   );
   return items ? search(items, query).map(({ entry }) => entry) : entries;
 }

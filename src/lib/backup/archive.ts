@@ -40,7 +40,7 @@ export async function writeBackup(
     if (source?.size) files.push({ name, source });
     else missing.push(name);
   }
-  const json = encodeData(data, missing);
+  const json = await joined(encodeData(data, missing));
   const size = sizeWithinLimits(
     json.length,
     files.map(({ source }) => source.size),

@@ -22,14 +22,29 @@ export function withoutDeleted({ settings, library }: UserData): UserData {
 
 export const filesOf = ({ photos }: Library): string[] => [...new Set(photos.flatMap(photoFiles))];
 
-/** `missingFiles` are those that a photo names and the device no longer had. */
-export function encodeData(
+const RECORDS_PER_CHUNK = 250;
+
+/**
+ * The data as JSON, a few records at a time, so that a large library need not hold anything up.
+ * `missingFiles` are those that a photo names and the device no longer had.
+ */
+export function* encodeData(
   { settings, library }: UserData,
   missingFiles: readonly string[] = [],
-): Uint8Array {
-  return new TextEncoder().encode(
-    JSON.stringify({ schemaVersion: SCHEMA_VERSION, settings, ...library, missingFiles }),
-  );
+): Generator<Uint8Array> {
+  const encoder = new TextEncoder();
+  const inside = (value: object): string => JSON.stringify(value).slice(1, -1);
+  yield encoder.encode(`{${inside({ schemaVersion: SCHEMA_VERSION, settings })}`);
+  for (const name of collectionNames) {
+    const records = library[name];
+    yield encoder.encode(`,"${name}":[`);
+    for (let from = 0; from < records.length; from += RECORDS_PER_CHUNK) {
+      const part = inside(records.slice(from, from + RECORDS_PER_CHUNK));
+      yield encoder.encode(from === 0 ? part : `,${part}`);
+    }
+    yield encoder.encode(']');
+  }
+  yield encoder.encode(`,${inside({ missingFiles })}}`);
 }
 
 /** A backup's `data.json` or the spare copy, with its records not yet checked. */

@@ -3,14 +3,10 @@ import { Refusal } from '../../lib/refusal';
 import type { UserData } from '../../lib/schema/stored';
 import { createSerialQueue } from '../../lib/serialQueue';
 import type { SliceContext } from '../types';
-import { createBreathe } from './breathe';
 import { persistently } from './persistently';
 import { createRestoreNote } from './restoreNote';
 import { createSpareCopy } from './spareCopy';
 import { survey, type Survey } from './survey';
-
-/** Turning a large library into text, on a slow phone. */
-const ENCODE_MS = 500;
 
 /**
  * Keeps the records and the settings alike in three places: on screen, in the key-value store and
@@ -95,13 +91,12 @@ export function createKeeper(context: SliceContext): Keeper {
     await repository.setFlag('deleted', false);
   }
 
-  const settleSoon = persistently(context, { doing: 'writing the spare copy' }, async () => {
-    await createBreathe(context)(ENCODE_MS);
-    await whenRead(async () => {
+  const settleSoon = persistently(context, { doing: 'writing the spare copy' }, () =>
+    whenRead(async () => {
       if (spareBehind) await settle();
       get().dismissProblem('settings');
-    });
-  });
+    }),
+  );
 
   function changed(): void {
     spareBehind = true;

@@ -2,8 +2,11 @@ import { encodeData, readEnvelope, type Envelope } from '../../lib/backup/data';
 import type { UserData } from '../../lib/schema/stored';
 import { readAll } from '../../lib/source';
 import type { SliceContext } from '../types';
+import { createBreathe } from './breathe';
 
 const FILE = 'snapshot.json';
+/** A chunk this small takes no time worth a pause. */
+const SMALL_BYTES = 32_000;
 
 /** The records once more, in a file, because a phone can empty its key-value store unasked. */
 export interface SpareCopy {
@@ -15,7 +18,9 @@ export interface SpareCopy {
   remove(): Promise<void>;
 }
 
-export function createSpareCopy({ services: { files, newId }, log }: SliceContext): SpareCopy {
+export function createSpareCopy(context: SliceContext): SpareCopy {
+  const { log, services } = context;
+  const { files, newId } = services;
   let faulty = false;
 
   function onFault(error: unknown): void {
@@ -27,6 +32,15 @@ export function createSpareCopy({ services: { files, newId }, log }: SliceContex
     const source = faulty && (await files.open(FILE));
     if (source) await files.write(`snapshot-${newId()}.json`, [await readAll(source)]);
     faulty = false;
+  }
+
+  async function* breathing(data: UserData): AsyncGenerator<Uint8Array> {
+    const breathe = createBreathe(context);
+    for (const chunk of encodeData(data)) {
+      yield chunk;
+      // Out of sight there is nothing to make room for, and Android's timers may have stopped.
+      if (chunk.length > SMALL_BYTES && services.presence.isInFront()) await breathe(0);
+    }
   }
 
   return {
@@ -41,7 +55,7 @@ export function createSpareCopy({ services: { files, newId }, log }: SliceContex
         return null;
       }
     },
-    write: (data) => setAsideIfFaulty().then(() => files.write(FILE, [encodeData(data)])),
+    write: (data) => setAsideIfFaulty().then(() => files.write(FILE, breathing(data))),
     remove: () => setAsideIfFaulty().then(() => files.remove(FILE)),
   };
 }
