@@ -37,6 +37,8 @@ export function createAlertsSlice(
     if (ready) timer.tick();
     const alert = readId(id);
     if (!alert || alert.kind === 'status' || !(runUnknown || alerts.isOwed(alert))) return 'drop';
+    // The alert obeys the mute switch, and a step's end must be heard.
+    if (alert.stepEnd && ready) get().playCue('change');
     // A banner is white.
     return !ready || isSafelightOn(get()) ? 'ring' : 'show';
   };

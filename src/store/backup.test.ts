@@ -288,3 +288,15 @@ test('a browser that cannot hold two generations says so', async () => {
   expect(contents(to)).toEqual(old);
   expectNoDebris(to);
 });
+
+test('an export that ends during a red run is shared only once the light is on', async () => {
+  const app = await appWith(['one']);
+  const exporting = app.state().exportBackup();
+  await app.state().beginRun(plan({ safelight: true }));
+  while (![...app.device.disk.keys()].some((path) => path.startsWith('exports/'))) await settled();
+  await settled();
+  expect([app.state().backupPercent, app.services.exchange.shared]).toEqual([100, []]);
+  await app.state().command('safelightOff');
+  await exporting;
+  expect(app.services.exchange.shared).toHaveLength(1);
+});

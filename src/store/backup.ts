@@ -14,6 +14,8 @@ import { createBreathe } from './parts/breathe';
 import type { Keeper } from './parts/keeper';
 import { createRestoreNote } from './parts/restoreNote';
 import type { RunSaver } from './parts/runSaver';
+import { until } from './parts/until';
+import { isSafelightOn } from './safelight';
 import type { SliceContext } from './types';
 
 export interface BackupSlice {
@@ -118,6 +120,7 @@ export function createBackupSlice(
     try {
       await note.write({ oldFiles: [], newFiles });
       for (const [name, entry] of names) await files.write(name, counted(entry.chunks()));
+      refuseDuringRun();
       if (!(await agree(data.library))) return false;
 
       refuseDuringRun();
@@ -145,6 +148,8 @@ export function createBackupSlice(
         await files.write(path, progressTo(size)(chunks));
         const warning = incomplete(missing);
         if (warning) get().report('backup', warning);
+        // The share sheet is white, and a red run may have begun meanwhile.
+        await until(context, (state) => !isSafelightOn(state));
         await exchange.share([path]);
       });
     },

@@ -179,6 +179,48 @@ test('unplugging headphones stops nothing', async () => {
   expect(phone.heard(30)).toEqual(['60 agitate app', '70 rest app']);
 });
 
+test('a cue that falls in the moment after unplugging is still played', async () => {
+  const phone = await running(plan(), { muted: true });
+  await phone.lock();
+  await phone.until(479.98);
+  audio.unplug();
+  await phone.until(485);
+  expect(phone.heard(479)).toEqual(['480 change app']);
+});
+
+onIphone(
+  'muted and in front, a step’s end that a call covered is played with its alert',
+  async () => {
+    const phone = await running(plan(), { muted: true });
+    await phone.until(475);
+    audio.beginCall();
+    await phone.until(480.5);
+    audio.endCall(false);
+    await phone.until(485);
+    expect(phone.heard(475)).toEqual(['483 change app']);
+  },
+);
+
+test('players that have failed are made to work again', async () => {
+  const phone = await running(plan(), { muted: true });
+  await phone.lock();
+  await phone.until(30);
+  for (const player of audio.players) player.fail();
+  await phone.until(75);
+  expect(phone.heard(30)).toEqual(['60 agitate app', '70 rest app']);
+});
+
+test('a command in an earlier run, before the clock was set back, silences nothing', async () => {
+  const phone = await running(plan(), { ...onTime, mediaVolume: 0 });
+  await phone.use((app) => app.command('abandon').then(app.closeRun));
+  await phone.setClock(-3_600_000);
+  await phone.use((app) => app.beginRun(plan()));
+  await phone.pass(500);
+  await phone.lock();
+  await phone.pass(490_000);
+  expect(system.heard.map(({ sound }) => sound)).toEqual(['change']);
+});
+
 test('slow native calls cost no cue and repeat none', async () => {
   const phone = await running(
     plan({ stepsSnapshot: [step('Developer', 130, agitate(10, 30, 5))] }),

@@ -59,7 +59,7 @@ export function createRecordsSlice(context: SliceContext, keeper: Keeper): Recor
           .filter(({ chemicalId }) => chemicalId === id)
           .map((batch) => removal('batches', batch.id)),
       ]);
-      await keeper.owe(looseEnds(get().library)).catch(log.failure('unlinking a chemical'));
+      await keeper.owe(looseEnds(get().library, id)).catch(log.failure('unlinking a chemical'));
       return removed;
     },
   };

@@ -17,6 +17,7 @@ class Player {
   playing = false;
   /** What the library will start again by itself. */
   resumesAfter: 'call' | 'unlock' | null = null;
+  private error: string | null = null;
   private positionMs = 0;
   private movedAt = 0;
   private listener?: (status: object) => void;
@@ -54,9 +55,19 @@ class Player {
     if (was) this.report();
   }
 
+  /** After an error, `play` does nothing until the source is set again. */
+  fail() {
+    [this.playing, this.dueAt, this.error] = [false, Infinity, 'The decoder failed'];
+    this.report();
+  }
+
+  replace() {
+    [this.error, this.positionMs] = [null, 0];
+  }
+
   start() {
     const barred = ios && !system.inFront && !backgroundMode();
-    if (this.dueAt === Infinity && !barred) this.dueAt = system.now + LATENCY_MS;
+    if (this.dueAt === Infinity && !barred && !this.error) this.dueAt = system.now + LATENCY_MS;
   }
 
   /** Called at `dueAt`. */
@@ -81,9 +92,9 @@ class Player {
   }
 
   private report(didJustFinish = false) {
-    const { playing, currentTime } = this;
+    const { playing, currentTime, error } = this;
     audio.reports += 1;
-    audio.events.push(() => this.listener?.({ playing, currentTime, didJustFinish, error: null }));
+    audio.events.push(() => this.listener?.({ playing, currentTime, didJustFinish, error }));
   }
 }
 

@@ -156,11 +156,12 @@ export function createPhone(change: Partial<typeof system> = {}) {
       system.dead = true;
       await idle();
     },
-    /** The user sets the clock. Alarms keep their times of day. */
+    /** The user sets the clock. Android's alarms keep their times of day, and an iPhone's their delays. */
     async setClock(ms: number) {
       system.now += ms;
       activeAt += ms;
       services.clock.adjust(ms);
+      for (const item of ios ? system.pending.values() : []) item.firesAt += ms;
       for (const player of audio.players) player.dueAt += ms;
       await pass(0);
     },

@@ -5,9 +5,12 @@ import { Button } from '../ui/Button';
 import { Frame } from '../ui/Frame';
 import { Scroll } from '../ui/Scroll';
 import { Text } from '../ui/Text';
+import { useBackButton } from '../ui/useBackButton';
 
 function CrashScreen({ onRetry }: { readonly onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
+  // Leaving the app would light a darkroom.
+  useBackButton(onRetry);
   return (
     <Frame>
       <Scroll padded>

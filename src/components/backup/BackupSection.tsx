@@ -40,6 +40,8 @@ export function BackupSection(): ReactElement {
       body: [t('backup.confirmBody'), '', ...counts].join('\n'),
       confirm: t('backup.replace'),
       destructive: true,
+      // It comes when the checking is done, wherever the user has gone by then.
+      unasked: true,
     });
   }
 

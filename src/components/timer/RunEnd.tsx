@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatDuration } from '../../lib/format';
 import type { Run } from '../../lib/schema/run';
@@ -34,6 +34,7 @@ export function RunEnd({ run, endedAt }: { run: Run; endedAt: number }): ReactEl
   const crowded = useCrowded();
   const canUndo = useCanUndo();
   const finished = run.position.state === 'finished';
+  const skippedToEnd = canUndo || run.history.at(-1)?.at === endedAt;
   const time = format.time(endedAt);
 
   function openEntry(): void {
@@ -86,7 +87,8 @@ export function RunEnd({ run, endedAt }: { run: Run; endedAt: number }): ReactEl
             testID="timer-done"
             style={styles.grow}
           />
-          {canUndo && <UndoButton style={styles.grow} />}
+          {/* Its place stays empty once it has gone, so that a late tap does not land on Done. */}
+          {skippedToEnd && <View style={styles.grow}>{canUndo && <UndoButton />}</View>}
         </Row>
         {finished && (
           <Button

@@ -12,6 +12,7 @@ import { Frame } from '../ui/Frame';
 import { Column } from '../ui/layout';
 import { Text, TextGrowth } from '../ui/Text';
 import { ControlsLocked } from '../ui/Touchable';
+import { useBackButton } from '../ui/useBackButton';
 import { Controls } from './Controls';
 import { Dial } from './Dial';
 import { Messages, useCrowded } from './Messages';
@@ -55,6 +56,7 @@ function Stranded(): ReactElement {
   const { t } = useTranslation();
   const lightUp = useLightUp();
   const leave = useApp((state) => state.leaveStrandedSafelight);
+  useBackButton(() => lightUp(leave));
   return (
     <View style={[styles.body, styles.stranded]}>
       <ErrorMessage />

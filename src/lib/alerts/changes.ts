@@ -14,6 +14,8 @@ export type Change =
 
 export interface Options {
   readonly now: number;
+  /** When the clock last changed the step. */
+  readonly turnedAt: number;
   readonly inFront: boolean;
   /** Whether the app may still play a cue that is due. */
   readonly live: boolean;
@@ -31,6 +33,8 @@ export interface Options {
 export const GRACE_MS = 2000;
 /** To someone who is looking at the timer, a cue this old says less than the screen does. */
 const OUTDATED_IN_FRONT_MS = 60_000;
+/** An alert that a newer cue has overtaken is left to its alarm for this long, and then dropped. */
+const OVERTAKEN_MS = 20_000;
 /** Dismissing an alert cuts its sound short. */
 const RINGING_MS = ALERT_DELAY_MS + GRACE_MS + 5000;
 
@@ -46,7 +50,7 @@ export const overdueMs = ({ at }: Identity, now: number): number => now - at - A
 
 /** Of the alerts whose cues are past, the ones that stay and the ones to ring now. */
 function dueAlerts(held: Held, options: Options): { kept: Identity[]; late: Identity[] } {
-  const { now, inFront, live, isOwed, runsLate } = options;
+  const { now, turnedAt, inFront, live, isOwed, runsLate } = options;
   const isDue = (each: Identity): boolean =>
     each.kind !== 'status' && each.at <= now && isOwed(each);
   const waiting = own(held.scheduled).filter(
@@ -59,7 +63,13 @@ function dueAlerts(held: Held, options: Options): { kept: Identity[]; late: Iden
   // In Fallback this wake may be the last for a while, and nobody else will sound the cue.
   const isLate = (each: Identity): boolean =>
     runsLate && !held.shown.includes(each.id) && (!live || overdueMs(each, now) >= GRACE_MS);
-  return { kept: [...waiting, ...showing], late: waiting.filter(isLate) };
+  const [ends, others] = stepEndsAndOthers(waiting);
+  const latest = Math.max(turnedAt, ...others.map(({ at }) => at));
+  const stillTrue = others.filter(({ at }) => at === latest);
+  const recent = others.filter((each) => overdueMs(each, now) < OVERTAKEN_MS);
+  // One sound at a time: after "change bath", an overdue "drain" would be obeyed.
+  const late = ends.some(isLate) ? ends.filter(isLate) : stillTrue.filter(isLate);
+  return { kept: [...ends, ...stillTrue, ...recent, ...showing], late };
 }
 
 /** The changes that make the system match the plan, in order. An unchanged plan needs none. */
@@ -84,7 +94,7 @@ export function changesFor(plan: readonly Notification[], held: Held, options: O
     ...[...staleEnds, ...staleOthers.slice(0, excess)].map(to('cancel')),
     ...missingEnds.map(schedule),
     ...own(held.shown).filter(isStale).map(to('dismiss')),
-    ...stepEndsAndOthers(due.late).flat().map(to('hasten')),
+    ...due.late.map(to('hasten')),
     ...staleOthers.slice(excess).map(to('cancel')),
     // The status that is due now goes before the later cues, since someone is looking at it.
     ...[...others.filter(({ at }) => at <= now), ...others.filter(({ at }) => at > now)].map(

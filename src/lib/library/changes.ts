@@ -55,10 +55,13 @@ export function applyChanges(data: UserData, changes: readonly Change[]): UserDa
 }
 
 /** What must follow a chemical's deletion: its batches go, and its recipes keep only its name. */
-export function looseEnds({ chemicals, batches, recipes }: Library): RecordChange[] {
+export function looseEnds(
+  { chemicals, batches, recipes }: Library,
+  onlyOf?: string,
+): RecordChange[] {
   const kept = new Set(chemicals.map(({ id }) => id));
   const isLoose = ({ chemicalId }: { chemicalId: string | null }): boolean =>
-    chemicalId !== null && !kept.has(chemicalId);
+    chemicalId !== null && !kept.has(chemicalId) && chemicalId === (onlyOf ?? chemicalId);
   return [
     ...batches.filter(isLoose).map(({ id }) => removal('batches', id)),
     ...recipes.filter(isLoose).map((recipe) => put('recipes', { ...recipe, chemicalId: null })),

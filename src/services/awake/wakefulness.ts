@@ -24,7 +24,7 @@ export function createWakefulness(
   let listener: WakefulnessListener | undefined;
   let need: Need & { title: string } = { service: false, bed: false, title: '' };
   let bed: AudioPlayer | undefined;
-  let [serviceAsked, bedAsked] = [false, false];
+  let [serviceAsked, bedAsked, broken] = [false, false, false];
   let reportedAt = -Infinity;
   let cancelWatch: (() => void) | undefined;
 
@@ -41,6 +41,7 @@ export function createWakefulness(
       const stopped = !playing && reportedAt > -Infinity;
       reportedAt = playing && bedAsked ? clock.uptime() : -Infinity;
       if (error) onError(new Error(error));
+      broken ||= !!error;
       // Unplugging headphones pauses every player for good, and suspension follows in seconds.
       if (stopped) void matchBed();
       listener?.onReport();
@@ -58,6 +59,8 @@ export function createWakefulness(
         if (bedAgeMs() < BED_REPORT_MS) return;
         await cues.prepare();
         bedAsked = true;
+        if (broken) bed?.replace(bedSound);
+        broken = false;
         (bed ??= createBed()).play();
       } else if (bedAsked) {
         [bedAsked, reportedAt] = [false, -Infinity];

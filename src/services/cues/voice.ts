@@ -20,7 +20,7 @@ export function createVoice(source: number, clock: Clock): Voice {
   /** Told of progress, or of an error, once `play` has been called. */
   let onReport: ((error: string | null) => void) | null = null;
   let starting: Promise<void> | null = null;
-  let sounding = false;
+  let [sounding, broken] = [false, false];
 
   /** An iPhone resumes a player that a call cut off, and the rest would pass for a new cue. */
   function hush(): void {
@@ -30,6 +30,7 @@ export function createVoice(source: number, clock: Clock): Voice {
   }
 
   player.addListener('playbackStatusUpdate', ({ playing, currentTime, didJustFinish, error }) => {
+    broken ||= !!error;
     if (onReport && (error || didJustFinish || (playing && currentTime > 0))) {
       onReport(error);
       [onReport, sounding] = [null, true];
@@ -45,6 +46,9 @@ export function createVoice(source: number, clock: Clock): Voice {
     try {
       // Its last sound may still be going, and must not pass for this one's progress.
       if (sounding) hush();
+      // A player that has failed stays that way until it is given its source again.
+      if (broken) player.replace(source);
+      broken = false;
       await Promise.race([ready, tooLate]);
       if (player.currentTime > 0) await Promise.race([player.seekTo(0, 0, 0), tooLate]);
       const reported = new Promise<string | null>((resolve) => (onReport = resolve));

@@ -22,9 +22,9 @@ import { generationOf, keyIn, readRoot, writeRoot, type Root } from './root';
 /**
  * Something that must be noted even on a full disk, and so is raised by removing a key.
  * `deleted`: a record was deleted since the spare copy was written. `dark`: safelight is on.
- * `late`: an alert of the latest run came late.
+ * `running`: there is a run, stored or not. `late`: an alert of the latest run came late.
  */
-export type Flag = 'deleted' | 'dark' | 'late';
+export type Flag = 'deleted' | 'dark' | 'running' | 'late';
 
 export interface Single<Value> {
   readonly value: Value | null;

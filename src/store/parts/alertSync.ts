@@ -107,7 +107,11 @@ export function createAlertSync(context: SliceContext, vigil: Vigil): AlertSync 
   async function match(readiness: Readiness): Promise<void> {
     const held = await notifier.held();
     const [now, inFront] = [clock.now(), presence.isInFront()];
-    watch.see(held);
+    watch.see(held, (alert) => alert.at > outdatedUntil);
+    // A lost run's alerts are all that is left of it, so none is cancelled until they have rung.
+    if (get().runUnknown && inFront && held.scheduled.length === 0) {
+      set({ runUnknown: false });
+    }
     leftAt = inFront ? null : (leftAt ?? now);
     // A start with no screen comes from an alarm, which shows that the alarms are still there.
     const rearm = notifier.forgetsAlarms && inFront && armedWhen !== readiness;
@@ -115,6 +119,7 @@ export function createAlertSync(context: SliceContext, vigil: Vigil): AlertSync 
     const wanted = readiness === 'unasked' ? [] : plan();
     known = [...held.scheduled, ...wanted.map(({ id }) => id)];
     const changes = changesFor(wanted, held, {
+      turnedAt: get().run?.turnedAt ?? 0,
       now,
       inFront,
       isOwed,
@@ -122,7 +127,7 @@ export function createAlertSync(context: SliceContext, vigil: Vigil): AlertSync 
       live: vigil.isLive(),
       room: notifier.abilities.alerts + notifier.abilities.cards,
       runsLate: notifier.hasten !== undefined,
-    });
+    }).filter(({ type }) => type === 'schedule' || !get().runUnknown);
     checkLater(
       held.scheduled.flatMap((id) => readId(id) ?? []),
       now,
@@ -141,8 +146,7 @@ export function createAlertSync(context: SliceContext, vigil: Vigil): AlertSync 
     try {
       await label();
       readiness = await notifier.readiness();
-      // A run that could not be read is not known to be over, so nothing is cancelled.
-      if (readiness !== 'tabOnly' && !get().runUnknown) await match(readiness);
+      if (readiness !== 'tabOnly') await match(readiness);
       failed = false;
     } finally {
       const alerts = failed && readiness === 'ready' ? 'failed' : readiness;

@@ -1,5 +1,5 @@
 import { overdueMs } from '../../lib/alerts/changes';
-import { readId } from '../../lib/alerts/notification';
+import { readId, type Identity } from '../../lib/alerts/notification';
 import type { Notifier } from '../../services/alerts/types';
 import type { SliceContext } from '../types';
 
@@ -8,7 +8,8 @@ const LATE_MS = 5000;
 
 /** Keeps account of how the system has treated the alerts, for the log and the readiness line. */
 export interface AlertWatch {
-  see(held: Awaited<ReturnType<Notifier['held']>>): void;
+  /** An alert that is not `current` was outdated by the user or the clock, and proves nothing. */
+  see(held: Awaited<ReturnType<Notifier['held']>>, current: (alert: Identity) => boolean): void;
 }
 
 export function createAlertWatch(context: SliceContext): AlertWatch {
@@ -34,9 +35,9 @@ export function createAlertWatch(context: SliceContext): AlertWatch {
     }
   });
 
-  function note(id: string, outcome: 'rang' | 'has not rung', at: number): void {
-    const alert = readId(id);
-    if (!alert || alert.kind === 'status' || seen.has(id + outcome)) return;
+  function note(alert: Identity, outcome: 'rang' | 'has not rung', at: number): void {
+    const { id } = alert;
+    if (alert.kind === 'status' || seen.has(id + outcome)) return;
     const isLate = overdueMs(alert, at) > LATE_MS;
     if (outcome === 'has not rung' && !isLate) return;
     seen.add(id + outcome);
@@ -48,11 +49,16 @@ export function createAlertWatch(context: SliceContext): AlertWatch {
   }
 
   return {
-    see({ scheduled, shownAt = {} }) {
-      for (const [id, at] of Object.entries(shownAt)) note(id, 'rang', at);
+    see({ scheduled, shownAt = {} }, current) {
+      const now = clock.now();
+      const among = (ids: readonly string[]): Identity[] =>
+        ids.flatMap((id) => readId(id) ?? []).filter(current);
+      for (const alert of among(Object.keys(shownAt)))
+        note(alert, 'rang', shownAt[alert.id] ?? now);
       // In front, an alarm that never came may be one that a force stop cancelled.
-      if (!presence.isInFront()) for (const id of scheduled) note(id, 'has not rung', clock.now());
-      if (!presence.isInFront()) void log.save();
+      if (presence.isInFront()) return;
+      for (const alert of among(scheduled)) note(alert, 'has not rung', now);
+      void log.save();
     },
   };
 }

@@ -90,6 +90,8 @@ export function createBacklight(context: SliceContext): Backlight {
     follow(last) {
       stored = last;
       dimmed = last?.dimmed ?? dimmed;
+      // A start with no screen leaves the brightness alone, but must still note what it found.
+      if (isSafelightOn(get())) void save();
       void match();
     },
   };

@@ -1,6 +1,7 @@
 import { nextCue } from '../../lib/timer/cues';
 import type { Breathe } from '../../services/scan/types';
 import type { SliceContext } from '../types';
+import { until } from './until';
 
 /** Long work lets go at least this often, so that the countdown turns over on time. */
 const SLICE_MS = 20;
@@ -11,10 +12,9 @@ const MARGIN_MS = 500;
  * How heavy work shares the one JavaScript thread with a run. Work that cannot be cut into slices
  * waits for a gap between cues that is long enough for it.
  */
-export function createBreathe(
-  { get, subscribe, services: { clock } }: SliceContext,
-  onWait?: (waiting: boolean) => void,
-): Breathe {
+export function createBreathe(context: SliceContext, onWait?: (waiting: boolean) => void): Breathe {
+  const { get, services } = context;
+  const { clock } = services;
   let sliceStart = clock.now();
 
   function fits(ms: number): boolean {
@@ -22,10 +22,6 @@ export function createBreathe(
     const cue = nextCue(run, now);
     return !cue || cue.at - clock.now() > ms + MARGIN_MS;
   }
-  const nextChange = (): Promise<void> =>
-    new Promise((resolve) => {
-      const stop = subscribe(() => (stop(), resolve()));
-    });
 
   return async (ms) => {
     if (Math.abs(clock.now() - sliceStart) >= SLICE_MS) {
@@ -34,7 +30,7 @@ export function createBreathe(
     }
     if (ms <= SLICE_MS || fits(ms)) return;
     onWait?.(true);
-    while (!fits(ms)) await nextChange();
+    await until(context, () => fits(ms));
     onWait?.(false);
   };
 }

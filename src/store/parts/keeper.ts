@@ -19,7 +19,7 @@ export interface Keeper {
   commit(make: (data: UserData) => readonly Change[]): Promise<void>;
   /** Shows the changes at once, and stores them as soon as it can. Rejects if that is not now. */
   owe(changes: readonly Change[]): Promise<void>;
-  /** Resolves once the store and the spare copy are both up to date. */
+  /** Resolves once the store is up to date, and the spare copy too if it can be read. */
   settle(): Promise<void>;
   /** Replaces everything in one step. */
   replace(data: UserData): Promise<void>;
@@ -135,7 +135,7 @@ export function createKeeper(context: SliceContext): Keeper {
       show(changes);
       return whenRead(payOwed).finally(changed);
     },
-    settle: () => whenRead(settle),
+    settle: () => whenRead(() => (last?.spareSeen ? settle() : payOwed())),
     replace: (data) =>
       whenRead(async () => {
         await payOwed();

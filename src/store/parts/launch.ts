@@ -31,21 +31,27 @@ export function createLaunch(context: SliceContext, parts: Parts): () => Promise
     const light = await backlight.read();
     const { value: settings } = await repository.read('settings', log.failure('reading settings'));
     const { value: run, damaged } = await saver.read();
+    const running = await repository.flag('running');
     restored = true;
+    const runLost = !run && (damaged || (running ?? emptied));
+    repository
+      .setFlag('running', !!(run ?? get().run) || runLost)
+      .catch(log.failure('noting the run'));
 
     // 1. The settings, since alerts are worded in their language. Lost ones need the spare copy.
     if (!settings) await keeper.load();
     else if (!get().libraryWhole) set({ settings });
 
     // 2. The light, before there is anything to draw. When in doubt, it is dark.
-    const dark = light.dark ?? (emptied && get().settings.safelightNoteSeen);
+    const { libraryWhole, settings: recovered } = get();
+    const dark = light.dark ?? (emptied && (recovered.safelightNoteSeen || !libraryWhole));
     const begunMeanwhile = get().run !== null;
     if (!begunMeanwhile && !run) set({ strandedInSafelight: dark });
 
     // 3. The run, and with it the cues and the alerts.
     if (damaged) get().report('recovery', new Refusal('errors.unreadable', { count: 1 }));
     if (!begunMeanwhile) {
-      timer.restore(run && dark && !run.safelight ? { ...run, safelight: true } : run, damaged);
+      timer.restore(run && dark && !run.safelight ? { ...run, safelight: true } : run, runLost);
     }
 
     // 4. The brightness, which follows from both.

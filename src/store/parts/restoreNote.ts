@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { filesOf } from '../../lib/backup/data';
 import { withThumbnails } from '../../lib/schema/photo';
 import type { Library } from '../../lib/schema/stored';
-import { readAll } from '../../lib/source';
+import { readAll, type Source } from '../../lib/source';
 import type { SliceContext } from '../types';
 
 const FILE = 'restore.json';
@@ -23,8 +23,9 @@ export interface RestoreNote {
 export function createRestoreNote({ services, log }: SliceContext): RestoreNote {
   const { files, repository } = services;
 
-  function filesNamedIn(bytes: Uint8Array): string[] {
+  async function filesNamedIn(source: Source): Promise<string[]> {
     try {
+      const bytes = await readAll(source);
       const { oldFiles, newFiles } = noteSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
       return [...oldFiles, ...newFiles];
     } catch (error) {
@@ -41,7 +42,7 @@ export function createRestoreNote({ services, log }: SliceContext): RestoreNote 
       await repository.dropOtherGenerations();
       if (live) {
         const inUse = new Set(filesOf(live));
-        const unused = filesNamedIn(await readAll(source)).filter((path) => !inUse.has(path));
+        const unused = (await filesNamedIn(source)).filter((path) => !inUse.has(path));
         for (const path of withThumbnails(unused)) await files.remove(path);
       }
       await files.remove(FILE);

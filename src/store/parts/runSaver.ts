@@ -59,6 +59,8 @@ export function createRunSaver(context: SliceContext, keeper: Keeper): RunSaver 
   /** A run leaves storage only once its rolls are counted, or noted as still to count. */
   async function write(known: NonNullable<typeof stored>): Promise<void> {
     const run = latest;
+    const storedId = known.run === 'damaged' ? null : known.run?.id;
+    if (run && run.id !== storedId) await repository.setFlag('running', true);
     const closed = [...tallies.values()].filter(({ runId }) => runId !== run?.id);
     if (closed.length + known.tallies.length > 0) {
       await repository.write('uncounted', closed.length > 0 ? { tallies: closed } : null);
@@ -67,23 +69,33 @@ export function createRunSaver(context: SliceContext, keeper: Keeper): RunSaver 
     // A damaged run stays until there has been someone to tell.
     const keep = known.run === 'damaged' && !run && !presence.isInFront();
     if (run === known.run || keep) return;
-    await repository.write('run', run);
+    try {
+      await repository.write('run', run);
+    } catch (error) {
+      // The run that this one replaced would come back, and give its cues to the wrong film.
+      if (run && storedId && storedId !== run.id) {
+        await repository.write('run', null);
+        known.run = null;
+      }
+      throw error;
+    }
     known.run = run;
+    if (!run && storedId)
+      await repository.setFlag('running', false).catch(log.failure('noting the run'));
   }
 
   const sync = persistently(context, { doing: 'saving the run', topic: 'run' }, async () => {
-    const failures: Refusal[] = [];
-    const blame = (key: Refusal['key']) => (error: unknown) =>
-      failures.push(new Refusal(key, undefined, error));
+    const blame = (key: Refusal['key']) => (error: unknown) => new Refusal(key, undefined, error);
     const save = async (): Promise<void> => {
       if (!stored) await read();
       if (stored) await write(stored);
     };
-    // A run in progress is saved first, and any other only once it has been counted.
-    if (latest) await save().catch(blame('errors.runSaveFailed'));
-    await count().catch(blame('errors.rollsNotCounted'));
-    if (failures.length === 0 || !latest) await save().catch(blame('errors.runSaveFailed'));
-    if (failures[0]) throw failures[0];
+    // A run in progress does not wait for the counting, which may have the library to read.
+    if (latest && tallies.size > 0) await save().catch(log.failure('saving the run'));
+    const uncounted = await count().catch(blame('errors.rollsNotCounted'));
+    const unsaved = await save().catch(blame('errors.runSaveFailed'));
+    const failure = latest ? (unsaved ?? uncounted) : (uncounted ?? unsaved);
+    if (failure) throw failure;
   });
 
   return {

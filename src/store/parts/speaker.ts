@@ -21,6 +21,8 @@ export function createSpeaker(
   { vigil, alerts }: { vigil: Vigil; alerts: AlertSync },
 ): Speaker {
   const { cues, clock, presence } = services;
+  /** The newest cue, if it fell due in Fallback. */
+  let passedOver: Cue | undefined;
 
   async function succeeds(attempt: Promise<void>): Promise<boolean> {
     const soundOff = await attempt.then(
@@ -56,6 +58,9 @@ export function createSpeaker(
   subscribe(({ run, soundOff }, before) => {
     if (soundOff && run !== before.run) void succeeds(cues.prepare());
   });
+  subscribe(({ run }) => {
+    if (passedOver && (!run || run.movedAt > passedOver.at)) passedOver = undefined;
+  });
 
   return {
     prepare: () => void succeeds(cues.prepare()),
@@ -63,17 +68,18 @@ export function createSpeaker(
     announce(due) {
       const [now, live] = [clock.now(), vigil.isLive()];
       const alertsOn = get().alerts === 'ready';
-      for (const cue of due.slice(-MOST_LOGGED)) {
-        const who = whoSounds(cue, { now, alertsOn, live: live && cue === due.at(-1) });
+      const newest = due.at(-1) ?? passedOver;
+      // Not Live may last only a moment, as when headphones are unplugged.
+      passedOver = live ? undefined : newest;
+      for (const cue of due.length === 0 && newest ? [newest] : due.slice(-MOST_LOGGED)) {
+        const who = whoSounds(cue, { now, alertsOn, live: live && cue === newest });
         if (who === 'app') {
           void playAndNote(cue).then((played) =>
             played && spendsAlert(cue, presence.isInFront()) ? alerts.spend(cue) : alerts.sync(),
           );
-        } else {
-          note(
-            cue,
-            `left to ${who === 'alert' ? 'its alert' : 'nobody'}, seen ${now - cue.at} ms late`,
-          );
+        } else if (due.length > 0) {
+          const to = who === 'alert' ? 'its alert' : 'nobody';
+          note(cue, `left to ${to}, seen ${now - cue.at} ms late`);
         }
       }
     },

@@ -13,7 +13,8 @@ import { TAIL_MS, type Vigil } from './vigil';
 
 /** Moves the run along. Each promise resolves once storage and the alerts match it. */
 export interface Timer {
-  restore(run: Run | null, damaged: boolean): void;
+  /** `lost` says that there may be a run of which storage has no readable trace. */
+  restore(run: Run | null, lost: boolean): void;
   /** Brings the run up to the present. */
   tick(): void;
   /** The same, and checks storage and the alerts even if the run has not changed. */
@@ -127,9 +128,9 @@ export function createTimer(context: SliceContext, parts: Parts): Timer {
   return {
     tick,
     wake,
-    restore(run, damaged) {
+    restore(run, lost) {
       vigil.takeClockChange();
-      set({ run, now: clock.now(), runUnknown: damaged, timerOpen: run !== null });
+      set({ run, now: clock.now(), runUnknown: lost, timerOpen: run !== null });
       if (run) set({ strandedInSafelight: false });
       onPresence();
     },
@@ -138,6 +139,7 @@ export function createTimer(context: SliceContext, parts: Parts): Timer {
       const now = clock.now();
       const run = startRun(plan, services.newId(), now);
       get().dismissProblem();
+      alerts.outdate();
       log.note(`a run of ${run.stepsSnapshot.length} steps began, Live, in front`);
       if (opensWithAgitation(run, now)) void speaker.play('agitate');
       const saved = show(run, now);
