@@ -1,4 +1,4 @@
-import { agitate, plan, step } from '../../../test/fixtures';
+import { agitate, plan, step, t } from '../../../test/fixtures';
 import { formatCountdown } from '../format';
 import type { Run } from '../schema/run';
 import { advance, catchUp } from './advance';
@@ -6,6 +6,7 @@ import { applyCommand, startRun, stepToStartAfresh, type Command, type RunPlan }
 import { cueOfCommand, cuesAfter } from './cues';
 import { countdown, finishesAt, isChangingBath, prompt, stepsAsRun } from './describe';
 import { stepAt } from './position';
+import { spanText } from './spanText';
 
 /** Starts at time 0 and gives each command at its second. */
 function after(script: [number, Command][], change: Partial<RunPlan> = {}) {
@@ -244,6 +245,10 @@ describe('a pour time', () => {
     expect(at(poured([[505, command]]), 505)).toBe(shown);
   });
 
+  test('adds nothing to its step when it is lengthened', () => {
+    expect(stepsAsRun(poured([[5, 'extend']]))[0]?.durationSec).toBe(480);
+  });
+
   test('is left out by a jump from a step', () => {
     expect(at(poured([[100, 'skip']]), 100)).toBe('agitate running Stop 0:30');
   });
@@ -339,4 +344,9 @@ test('each step’s time as run has what was added, until the step is started an
   expect(times(extended)).toEqual([540, 30, 270]);
   expect(times([...extended, [601, 'skip']])).toEqual([540, 30, 270]);
   expect(times([...extended, [601, 'restart']])).toEqual([540, 30, 240]);
+});
+
+test('a span is given in minutes, then hours, then days', () => {
+  const spans = [3599, 3600, 172_799, 172_800].map((sec) => spanText(sec, t).replace(/\s/g, ' '));
+  expect(spans).toEqual(['59:59', '1 h 0 min', '47 h 59 min', '2 d 0 h']);
 });
