@@ -234,6 +234,26 @@ test('slow native calls cost no cue and repeat none', async () => {
   );
 });
 
+test('a cue that is played while the alerts are still being set gets no alert', async () => {
+  const steps = [step('Developer', 60, agitate(1, 2, 1)), ...Array(8).fill(step('Wash', 60))];
+  const phone = await running(plan({ stepsSnapshot: steps }), { ...onTime, slowMs: 300 });
+  await phone.until(1.9);
+  await phone.lock();
+  await phone.until(30);
+  expect(phone.heard().filter((line) => line.endsWith('alert'))).toEqual([]);
+});
+
+test('a step end that a pause has put off does not ring, though a kill left its alert', async () => {
+  const phone = await running(plan(), onTime);
+  await phone.until(475);
+  system.writesLeft = 0;
+  await phone.use((app) => app.command('pause'));
+  await phone.until(481);
+  await phone.open();
+  await phone.until(490);
+  expect([phone.state().run!.position.state, phone.heard(476)]).toEqual(['paused', []]);
+});
+
 test('a pause holds the phone awake only for as long as it reminds', async () => {
   const phone = await running(plan(), { muted: true });
   await phone.until(20);

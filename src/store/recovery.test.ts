@@ -122,6 +122,25 @@ test('a record deleted on a full disk stays deleted, even when another is recove
   expect(films(await opened(app.relaunch()))).toEqual(['two']);
 });
 
+test('a deletion on a full disk does not cost a lost record that is waiting to go back', async () => {
+  const app = await appWith(['one', 'two']);
+  app.device.storage.data.delete('film:1:journal:1two');
+  const full = await opened(app.relaunch(0, ({ storage }) => (storage.full = true)));
+  expect(await full.state().remove('journal', '0one')).toBe(true);
+  expect(films(await opened(full.relaunch()))).toContain('two');
+});
+
+test.each([true, false])(
+  'an emptied store opens red only if safelight has been used: %s',
+  async (safelightNoteSeen) => {
+    const app = await opened();
+    await app.state().changeSettings({ safelightNoteSeen });
+    await settled();
+    app.device.storage.data.clear();
+    expect(isSafelightOn((await app.relaunch()).state())).toBe(safelightNoteSeen);
+  },
+);
+
 test('photos can be deleted on a full disk, and their room is freed', async () => {
   const app = await appWith(['one']);
   app.device.storage.full = true;

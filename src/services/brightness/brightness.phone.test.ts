@@ -63,6 +63,14 @@ test('through lock, unlock, kill and relaunch it stays dim, and ends at the user
   expect(mockScreen.level).toBe(OWN);
 });
 
+test('out of sight, another app’s screen is never dimmed', async () => {
+  const app = await dimmed();
+  mockScreen.sent = [];
+  app.device.setInFront(false);
+  await settled();
+  expect(mockScreen.sent).toEqual([]);
+});
+
 test('the user’s level comes back after a crash while switching off', async () => {
   const app = await dimmed();
   mockScreen.broken = true;
