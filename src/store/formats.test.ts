@@ -85,3 +85,53 @@ describe('format version 1', () => {
     expect([app.state().problem, contents(app).photos[0]?.files[0]]).toEqual([null, 'AQID']);
   });
 });
+
+describe('format version 2', () => {
+  function expectWhole({ state }: App) {
+    const { library, settings, problem } = state();
+    expect(problem).toBeNull();
+    expect(settings).toMatchObject({
+      betweenBaths: 20,
+      batchByRecipe: { 'id-2': '0Żółty 現像 🎞️' },
+      filmFormat: '6x7',
+      roll: { id: 'roll', output: 'png' },
+    });
+    expect(library).toMatchObject({
+      recipes: [
+        { film: 'Żółty 現像 🎞️', reusePercent: 2, table: { times: { length: 7 } } },
+        {
+          notes: 'Zwei\nZeilen',
+          dilution: { a: 1, a2: 1, b: 100 },
+          steps: { 4: { staysInBath: true } },
+        },
+      ],
+      chemicals: [{ name: 'Żółty 現像 🎞️' }],
+      batches: [{ rollsUsed: 6, reused: true, countedRunIds: ['id-3'] }],
+      journal: [
+        { development: null },
+        {
+          development: { exposureIndex: 1600, steps: { 0: ['Developer', 1062, { reuse: 1170 }] } },
+        },
+      ],
+      photos: [{ format: '6x4.5', edits: { guidePercent: 50 } }],
+    });
+  }
+
+  test('a store opens whole, with its run paused in a pour', async () => {
+    const app = await opened(launchApp(createFakeServices(storeOf(2), Date.UTC(2027, 0, 7))));
+    expectWhole(app);
+    expect(app.state().run).toMatchObject({
+      safelight: true,
+      addedSec: [30],
+      position: { state: 'paused', stepIndex: 1, pouring: true, remainingMs: 15_000 },
+      missed: { stepIndex: 0, carriedOn: false },
+    });
+  });
+
+  test('a backup restores whole', async () => {
+    const app = await opened();
+    await restore(app, backupOf(2));
+    expectWhole(app);
+    expect(contents(app).photos[0]?.files[0]).toBe('AQID');
+  });
+});
