@@ -1,4 +1,4 @@
-import { search, searchKey } from './search';
+import { keyOf, search, searchKey } from './search';
 
 const names = ['Kodak Tri-X 400 D-76', 'Fomapan 100', 'Żółty wywoływacz', 'ネオパン 100'];
 const items = names.map((name) => ({ name, key: searchKey(name) }));
@@ -14,4 +14,10 @@ test.each([
   ['', names],
 ])('%j finds %j', (query, found) => {
   expect(search(items, query).map(({ name }) => name)).toEqual(found);
+});
+
+test('words may come from different texts, but none spans two', () => {
+  const entry = [{ key: keyOf('Tri-X 400', null, 0, 'D-76') }];
+  expect(search(entry, 'd76 400')).toEqual(entry);
+  expect(search(entry, '400d')).toEqual([]);
 });

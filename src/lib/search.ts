@@ -7,12 +7,12 @@ export function searchKey(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[łøđß]/g, (letter) => WHOLE_LETTERS[letter] ?? letter)
-    .replace(/[\u0300-\u036f\s\p{P}+=|~^`<>´]/gu, '');
+    .replace(/[\u0300-\u036f\s\p{P}+=|~^`<>´]+/gu, '');
 }
 
-/** One key for several texts, such that no word matches across two of them. */
+/** One key for several texts. Nobody types the character between them, so no word matches across two. */
 export function keyOf(...texts: readonly (string | 0 | null | undefined)[]): string {
-  return texts.map((text) => searchKey(text || '')).join(' ');
+  return searchKey(texts.filter(Boolean).join('\0'));
 }
 
 export function wordsOf(query: string): string[] {
