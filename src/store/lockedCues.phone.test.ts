@@ -345,30 +345,20 @@ onAndroid('a start with no screen plays nothing', async () => {
 });
 
 test('1,000 mixes of locks, calls, unplugging, kills and commands lose no step’s end', async () => {
+  const events = fc.constantFrom(
+    'lock',
+    'lock',
+    'open',
+    'kill',
+    'button',
+    'call',
+    'hang up',
+    'resume',
+    'unplug',
+  );
   const moves = fc.oneof(
     fc.record({ command: commands, diesAfter: fc.option(fc.nat(12), { freq: 2 }) }),
-    fc.constantFrom(
-      'lock',
-      'lock',
-      'open',
-      'kill',
-      'button',
-      'call',
-      'hang up',
-      'resume',
-      'unplug',
-    ),
-    fc.constantFrom(
-      'lock',
-      'lock',
-      'open',
-      'kill',
-      'button',
-      'call',
-      'hang up',
-      'resume',
-      'unplug',
-    ),
+    { arbitrary: events, weight: 2 },
     fc.nat(40_000),
     fc.record({ aroundNextEnd: fc.integer({ min: -500, max: 6000 }) }),
   );
