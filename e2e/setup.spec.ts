@@ -153,15 +153,15 @@ test('the tank and the wait switch are remembered, and a second run asks first',
   await expect(app.get('timer-countdown')).toHaveText('6:45');
 });
 
-test('the cue test plays four sounds, each with a vibration of its own', async ({ app, page }) => {
+test('the cue test plays five sounds, each with a vibration of its own', async ({ app, page }) => {
   await app.openSetup();
-  for (const name of ['Agitate', 'Rest', 'Get ready to drain', 'Change bath']) {
+  for (const name of ['Agitate', 'Rest', 'Get ready to drain', 'Change bath', 'Paused']) {
     await app.button(name).click();
   }
   const sounds = await cuesSoFar(page, 'sounds');
-  expect(sounds.map(({ what }) => what)).toEqual(['agitate', 'rest', 'drain', 'change']);
+  expect(sounds.map(({ what }) => what)).toEqual(['agitate', 'rest', 'drain', 'change', 'paused']);
   const vibrations = await cuesSoFar(page, 'vibrations');
-  expect(new Set(vibrations.map(({ what }) => what)).size).toBe(4);
+  expect(new Set(vibrations.map(({ what }) => what)).size).toBe(5);
   await expect(app.text('Sound is off')).toHaveCount(0);
 });
 
