@@ -21,3 +21,8 @@ test('words may come from different texts, but none spans two', () => {
   expect(search(entry, 'd76 400')).toEqual(entry);
   expect(search(entry, '400d')).toEqual([]);
 });
+
+test('keys sort text by text, an empty one first', () => {
+  const keys = [keyOf('HP5', '', 'EI400'), keyOf('HP5', 'DD-X'), keyOf('HP5 Plus', '')];
+  expect([...keys].sort()).toEqual(keys);
+});

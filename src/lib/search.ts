@@ -12,7 +12,7 @@ export function searchKey(text: string): string {
 
 /** One key for several texts. Nobody types the character between them, so no word matches across two. */
 export function keyOf(...texts: readonly (string | 0 | null | undefined)[]): string {
-  return searchKey(texts.filter(Boolean).join('\0'));
+  return searchKey(texts.map((text) => text || '').join('\0'));
 }
 
 export function wordsOf(query: string): string[] {
