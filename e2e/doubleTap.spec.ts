@@ -88,7 +88,13 @@ const scenes: Record<string, Scene> = {
   'a pour': { prepare: run('setup-pour-20'), covers: /^Safelight › (Pause|Skip|Restart|\+)/ },
   waiting: { prepare: after(490.2, run('setup-wait')), covers: /^Safelight › Start/ },
   'a finished red run': {
-    prepare: after(3600, run('setup-safelight', 'dialog-confirm')),
+    prepare: after(3600, async (app) => {
+      await run('setup-safelight', 'dialog-confirm')(app);
+      // Closed any sooner, the app would show its first-use note again.
+      await expect
+        .poll(() => app.page.evaluate(() => JSON.parse(localStorage['film:1:settings'])))
+        .toMatchObject({ safelightNoteSeen: true });
+    }),
     covers: /^(Light up|Switch safelight)/,
   },
   'replacing everything': {
