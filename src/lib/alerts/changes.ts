@@ -1,5 +1,5 @@
 import { ALERT_DELAY_MS } from './live';
-import { readId, type Identity, type Notification } from './notification';
+import { readIds, type Identity, type Notification } from './notification';
 
 /** The ids that the system holds for later, and those that it is showing. */
 export interface Held {
@@ -38,8 +38,6 @@ const OVERTAKEN_MS = 20_000;
 /** Dismissing an alert cuts its sound short. */
 const RINGING_MS = ALERT_DELAY_MS + GRACE_MS + 5000;
 
-const own = (ids: readonly string[]): Identity[] => ids.flatMap((id) => readId(id) ?? []);
-
 /** Step ends come first, in case the process dies partway. */
 function stepEndsAndOthers<Item extends Identity>(items: readonly Item[]): [Item[], Item[]] {
   return [items.filter(({ stepEnd }) => stepEnd), items.filter(({ stepEnd }) => !stepEnd)];
@@ -53,11 +51,11 @@ function dueAlerts(held: Held, options: Options): { kept: Identity[]; late: Iden
   const { now, turnedAt, inFront, live, isOwed, runsLate } = options;
   const isDue = (each: Identity): boolean =>
     each.kind !== 'status' && each.at <= now && isOwed(each);
-  const waiting = own(held.scheduled).filter(
+  const waiting = readIds(held.scheduled).filter(
     (each) => isDue(each) && !(inFront && now - each.at > OUTDATED_IN_FRONT_MS),
   );
   // Android can silence an alert while an earlier one shows, so only the newest stays for long.
-  const rung = own(held.shown).filter(isDue);
+  const rung = readIds(held.shown).filter(isDue);
   const newest = inFront ? Infinity : Math.max(...rung.map(({ at }) => at));
   const showing = rung.filter(({ at }) => at === newest || now - at < RINGING_MS);
   // In Fallback this wake may be the last for a while, and nobody else will sound the cue.
@@ -79,7 +77,7 @@ export function changesFor(plan: readonly Notification[], held: Held, options: O
   const kept = new Set([...plan, ...due.kept].map(({ id }) => id));
   const isStale = ({ id }: Identity): boolean => !kept.has(id);
   const present = new Set([...(rearm ? [] : held.scheduled), ...held.shown]);
-  const scheduled = own(held.scheduled);
+  const scheduled = readIds(held.scheduled);
 
   const [staleEnds, staleOthers] = stepEndsAndOthers(scheduled.filter(isStale));
   const [missingEnds, others] = stepEndsAndOthers(plan.filter(({ id }) => !present.has(id)));
@@ -93,7 +91,7 @@ export function changesFor(plan: readonly Notification[], held: Held, options: O
   return [
     ...[...staleEnds, ...staleOthers.slice(0, excess)].map(to('cancel')),
     ...missingEnds.map(schedule),
-    ...own(held.shown).filter(isStale).map(to('dismiss')),
+    ...readIds(held.shown).filter(isStale).map(to('dismiss')),
     ...due.late.map(to('hasten')),
     ...staleOthers.slice(excess).map(to('cancel')),
     // The status that is due now goes before the later cues, since someone is looking at it.

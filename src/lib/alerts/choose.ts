@@ -2,7 +2,7 @@ import type { Run } from '../schema/run';
 import { startRun, type RunPlan } from '../timer/commands';
 import { hasAlert, type AlertKind } from '../timer/cueKinds';
 import { cuesAfter, isStepEnd, type Cue } from '../timer/cues';
-import { endsBath, isBathEnd, positionsAhead, startOfStep } from '../timer/position';
+import { isBathEnd, positionsAhead, startOfStep, startsBath } from '../timer/position';
 
 export interface AlertCue extends Cue {
   readonly kind: AlertKind;
@@ -50,7 +50,7 @@ export function alertsLastSec(plan: RunPlan, room: number): number | null {
   const starts =
     plan.betweenBaths === 'wait'
       ? plan.stepsSnapshot.flatMap((_, index) =>
-          index === 0 || endsBath(plan, index - 1) ? [startOfStep(plan, index, 0)] : [],
+          startsBath(plan, index) ? [startOfStep(plan, index, 0)] : [],
         )
       : [run.position];
   const gaps = starts.flatMap(

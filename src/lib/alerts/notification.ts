@@ -56,3 +56,7 @@ export function readId(id: string): Identity | null {
 
 /** Names a cue, and every alert for it whatever its words. */
 export const cueKey = ({ kind, at }: { kind: string; at: number }): string => `${kind}:${at}`;
+
+/** Leaves out the ids that this app did not make. */
+export const readIds = (ids: readonly string[]): Identity[] =>
+  ids.flatMap((id) => readId(id) ?? []);

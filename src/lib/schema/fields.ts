@@ -12,6 +12,7 @@ export const instantSchema = z.iso
   .overwrite((text) => (text.endsWith('Z') ? text : new Date(text).toISOString()));
 export const tempCSchema = z.number().min(limits.tempC.min).max(limits.tempC.max);
 export const tankMlSchema = z.number().min(limits.tankMl.min).max(limits.tankMl.max);
+export const rollsSchema = z.int().min(limits.rolls.min).max(limits.rolls.max);
 export const exposureIndexSchema = z.int().positive();
 
 /** `a` parts of concentrate, and `a2` of a second one if there is one, to `b` parts of water. */

@@ -9,6 +9,7 @@ import {
   nameSchema,
   notesSchema,
   optionalNameSchema,
+  rollsSchema,
   tankMlSchema,
   tempCSchema,
   type Older,
@@ -18,7 +19,7 @@ const asRunSchema = developmentSchema.pick({ exposureIndex: true, overrides: tru
   /** Null for a run that began in format version 1. */
   dilution: dilutionSchema.nullable(),
   tankMl: tankMlSchema,
-  rolls: z.int().min(limits.rolls.min).max(limits.rolls.max),
+  rolls: rollsSchema,
   /** Each step's name, its seconds with extensions and, for a developer, its sum. Lists save room. */
   steps: z.array(z.tuple([nameSchema, z.int().positive(), sumSchema.optional()])).max(limits.steps),
 });

@@ -9,6 +9,7 @@ import {
   idSchema,
   nameSchema,
   optionalNameSchema,
+  rollsSchema,
   tankMlSchema,
   tempCSchema,
   type Older,
@@ -19,7 +20,6 @@ import { stepFromV1, stepSchema } from './recipe';
 const epochMs = z.number().min(-8.64e15).max(8.64e15);
 const stepIndex = z.int().nonnegative();
 const seconds = z.int().nonnegative();
-const rolls = z.int().min(limits.rolls.min).max(limits.rolls.max);
 
 /** While `pouring`, what counts down is the pour time before the step. */
 const timed = { stepIndex, pouring: z.boolean(), extendedSec: seconds };
@@ -68,7 +68,7 @@ export const runSchema = z
     stepsSnapshot: z.array(stepSchema.extend({ durationSec: z.int().min(1) })).max(limits.steps),
     actualTempC: tempCSchema,
     tankMl: tankMlSchema,
-    rolls,
+    rolls: rollsSchema,
     batchId: idSchema.nullable(),
     /** Null where it is unknown. */
     development: developmentSchema.nullable(),
@@ -98,7 +98,7 @@ export type Run = z.infer<typeof runSchema>;
 export const tallySchema = z.object({
   runId: idSchema,
   batchId: idSchema,
-  rolls,
+  rolls: rollsSchema,
   finished: z.boolean(),
 });
 export type Tally = z.infer<typeof tallySchema>;

@@ -31,6 +31,11 @@ export function endsBath(run: Course, index: number): boolean {
   return !run.stepsSnapshot[index + 1]?.staysInBath;
 }
 
+/** Whether the tank is filled before this step. */
+export function startsBath(run: Course, index: number): boolean {
+  return index === 0 || endsBath(run, index - 1);
+}
+
 /** Whether this is a step, counting down, that ends in a change of bath. */
 export function isBathEnd(run: Course, position: Position): position is Running {
   return position.state === 'running' && !position.pouring && endsBath(run, position.stepIndex);
@@ -44,9 +49,7 @@ export function isInDeveloper(run: Course, index: number): boolean {
 
 /** The time allowed for pouring before this step. */
 export function pourSec(run: Course, index: number): number {
-  return run.betweenBaths !== 'wait' && (index === 0 || endsBath(run, index - 1))
-    ? run.betweenBaths
-    : 0;
+  return run.betweenBaths !== 'wait' && startsBath(run, index) ? run.betweenBaths : 0;
 }
 
 export function lengthSec(run: Course, { stepIndex, pouring, extendedSec }: Timed): number {

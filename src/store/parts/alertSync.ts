@@ -3,7 +3,7 @@ import { ALERT_DELAY_MS } from '../../lib/alerts/live';
 import {
   cueKey,
   identify,
-  readId,
+  readIds,
   type Identity,
   type Notification,
 } from '../../lib/alerts/notification';
@@ -128,10 +128,7 @@ export function createAlertSync(context: SliceContext, vigil: Vigil): AlertSync 
       room: notifier.abilities.alerts + notifier.abilities.cards,
       runsLate: notifier.hasten !== undefined,
     }).filter(({ type }) => type === 'schedule' || !get().runUnknown);
-    checkLater(
-      held.scheduled.flatMap((id) => readId(id) ?? []),
-      now,
-    );
+    checkLater(readIds(held.scheduled), now);
 
     // One refusal must not cost the alerts after it.
     const failures: unknown[] = [];

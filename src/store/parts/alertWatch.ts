@@ -1,5 +1,5 @@
 import { overdueMs } from '../../lib/alerts/changes';
-import { readId, type Identity } from '../../lib/alerts/notification';
+import { readIds, type Identity } from '../../lib/alerts/notification';
 import type { Notifier } from '../../services/alerts/types';
 import type { SliceContext } from '../types';
 
@@ -51,8 +51,7 @@ export function createAlertWatch(context: SliceContext): AlertWatch {
   return {
     see({ scheduled, shownAt = {} }, current) {
       const now = clock.now();
-      const among = (ids: readonly string[]): Identity[] =>
-        ids.flatMap((id) => readId(id) ?? []).filter(current);
+      const among = (ids: readonly string[]): Identity[] => readIds(ids).filter(current);
       for (const alert of among(Object.keys(shownAt)))
         note(alert, 'rang', shownAt[alert.id] ?? now);
       // In front, an alarm that never came may be one that a force stop cancelled.

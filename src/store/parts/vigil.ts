@@ -1,5 +1,6 @@
 import { GRACE_MS } from '../../lib/alerts/changes';
 import { ALERT_DELAY_MS, BED_REPORT_MS, isLive, staysAwake } from '../../lib/alerts/live';
+import type { Need } from '../../services/awake/types';
 import type { SliceContext } from '../types';
 
 /** The two clocks tick apart by less than this unless one of them was set. */
@@ -22,12 +23,12 @@ export interface Vigil {
   /** Calls back when a timeout set earlier can no longer be trusted: the clock was set, or the app slept. */
   onBreak(listener: () => void): void;
   /** `service` lasts as long as the reason does, and `bed` as long as it has a cue ahead. */
-  hold(reason: Reason, need: { readonly service: boolean; readonly bed: boolean }): void;
+  hold(reason: Reason, need: Need): void;
 }
 
 export function createVigil({ set, get, services, i18n, log }: SliceContext): Vigil {
   const { clock, presence, wakefulness } = services;
-  const needs: Partial<Record<Reason, { service: boolean; bed: boolean }>> = {};
+  const needs: Partial<Record<Reason, Need>> = {};
   let held = { service: false, bed: false };
   let last = { now: 0, uptime: 0, inFront: false, live: false };
   let [clockChangeMs, heldSince] = [0, 0];
